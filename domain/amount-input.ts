@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import type { Serving } from '@/domain/entry';
+import { exact } from '@/domain/exact';
+import { gramsField, MAX_GRAMS, portionCountField, refuse } from '@/domain/fields';
+import type { Food, Portion } from '@/domain/food';
+
+export type Amount = Pick<Serving, 'grams' | 'portionId' | 'portionLabel' | 'portionCount'>;
+export type FoodSnapshot = Omit<Serving, keyof Amount>;
+/** `quantity` counts portions when `portionId` is set, and grams otherwise. */
+export type AmountInput = { portionId: string | null; quantity: string };
+
+const PLAIN_GRAMS = 100;
+
+function inGrams(grams: number): Amount {
+  return { grams, portionId: null, portionLabel: null, portionCount: null };
+}
+
+function inPortions(portion: Portion, count: number): Amount {
+  const grams = exact(portion.grams).mul(exact(count)).valueOf();
+  return { grams, portionId: portion.id, portionLabel: portion.label, portionCount: count };
+}
+
+export function amountField(portions: readonly Portion[]): z.ZodType<Amount, AmountInput> {
+  return z.custom<AmountInput>().transform(({ portionId, quantity }, context) => {
+    const portion = portions.find(({ id }) => id === portionId);
+    const typed = (portion ? portionCountField : gramsField).safeParse(quantity);
+    if (!typed.success) {
+      for (const issue of typed.error.issues) context.addIssue({ ...issue });
+      return z.NEVER;
+    }
+    const amount = portion ? inPortions(portion, typed.data) : inGrams(typed.data);
+    return amount.grams > MAX_GRAMS
+      ? refuse(context, 'portionsTooHeavy', { params: { grams: amount.grams, max: MAX_GRAMS } })
+      : amount;
+  });
+}
+
+export function fullName(food: Pick<Food, 'name' | 'brand'>): string {
+  return food.brand ? `${food.name} (${food.brand})` : food.name;
+}
+
+export function snapshotOf(food: Food): FoodSnapshot {
+  return {
+    foodId: food.id,
+    foodNameSnapshot: fullName(food),
+    nutrientsSnapshot: food.nutrients,
+    isAlcohol: food.isAlcohol,
+  };
+}
+
+/** The amount last used, or else one of the food's most ordinary portion. */
+export function usualAmount(food: Food, last: Amount | null): Amount {
+  if (!last) {
+    const portion = food.portions.find(({ grams }) => grams <= MAX_GRAMS);
+    return portion ? inPortions(portion, 1) : inGrams(PLAIN_GRAMS);
+  }
+  const portion = food.portions.find(({ id }) => id === last.portionId);
+  const again = portion && last.portionCount ? inPortions(portion, last.portionCount) : null;
+  return again && again.grams <= MAX_GRAMS ? again : inGrams(last.grams);
+}
+
+/** The portions to edit an entry with. Its own keeps the weight that it was logged at. */
+export function portionsFor(logged: Amount, food: Food | null): Portion[] {
+  const others = (food?.portions ?? []).filter(({ id }) => id !== logged.portionId);
+  if (!logged.portionId || !logged.portionCount) return others;
+  const grams = exact(logged.grams).div(exact(logged.portionCount)).valueOf();
+  return [{ id: logged.portionId, label: logged.portionLabel ?? '', grams }, ...others];
+}
