@@ -1,0 +1,88 @@
+import type { NameWord } from '@/domain/search/name-words';
+import { stemOf } from '@/domain/search/words';
+
+/** One of the names that a food goes by. `food` is its position in the indexed list. */
+export type IndexedName = { food: number; words: NameWord[]; prior: number };
+
+export type Lexicon = {
+  /** Every word and stem, sorted. */
+  words: string[];
+  /** For each word, its term: singular and plural share one. */
+  terms: number[];
+  /** For each word, a bit for each letter in it. */
+  letters: number[];
+  /** For each term, where its postings start. */
+  starts: number[];
+};
+
+export type NameTable = {
+  foods: number[];
+  /** The score before any word matches: the prior less the cost of every word. */
+  floors: number[];
+  headSizes: number[];
+};
+
+/** A posting packs a name's number, the word's gain and two flags. A term's best come first. */
+export type SearchIndex = { lexicon: Lexicon; names: NameTable; postings: number[] };
+
+export const HEAD_FLAG = 1;
+export const NOUN_FLAG = 2;
+export const GAIN_SHIFT = 2;
+export const GAIN_MASK = 255;
+export const GAIN_OFFSET = 64;
+export const NAME_SHIFT = 10;
+
+export function letterBits(word: string): number {
+  let bits = 0;
+  for (let at = 0; at < word.length; at++) bits |= 1 << (word.charCodeAt(at) % 30);
+  return bits;
+}
+
+function postingOf(name: number, { gain, role }: NameWord): number {
+  const flags = role === 'noun' ? NOUN_FLAG | HEAD_FLAG : role === 'head' ? HEAD_FLAG : 0;
+  return (name << NAME_SHIFT) | (Math.min(gain + GAIN_OFFSET, GAIN_MASK) << GAIN_SHIFT) | flags;
+}
+
+export function buildIndex(indexed: readonly IndexedName[]): SearchIndex {
+  const termOf = new Map<string, number>();
+  const lists: { posting: number; score: number }[][] = [];
+  const names: NameTable = { foods: [], floors: [], headSizes: [] };
+
+  function termFor(text: string): number {
+    const known = termOf.get(text);
+    if (known !== undefined) return known;
+    const stem = stemOf(text);
+    const term = termOf.get(stem) ?? lists.push([]) - 1;
+    termOf.set(stem, term).set(text, term);
+    return term;
+  }
+
+  indexed.forEach(({ food, words, prior }, name) => {
+    const distinct = new Map<number, NameWord>();
+    let floor = Math.round(prior);
+    let headSize = 0;
+    for (const word of words) {
+      const term = termFor(word.text);
+      if (distinct.has(term)) continue;
+      distinct.set(term, word);
+      floor -= word.cost;
+      if (word.role !== 'detail' && word.cost === word.gain) headSize++;
+    }
+    names.foods.push(food);
+    names.floors.push(floor);
+    names.headSizes.push(headSize);
+    distinct.forEach((word, term) => {
+      lists[term].push({ posting: postingOf(name, word), score: floor + word.gain });
+    });
+  });
+
+  const postings: number[] = [];
+  const starts = [0];
+  for (const list of lists) {
+    for (const { posting } of list.sort((a, b) => b.score - a.score)) postings.push(posting);
+    starts.push(postings.length);
+  }
+  const words = [...termOf.keys()].sort();
+  const terms = words.map((word) => termOf.get(word)!);
+  return { lexicon: { words, terms, letters: words.map(letterBits), starts }, names, postings };
+}
