@@ -1,9 +1,10 @@
 import type { Food } from '@/domain/food';
-import { matchFoods } from '@/domain/search/match';
-import { asideWords, nameWords } from '@/domain/search/name-words';
-import { buildIndex, type Lexicon, type SearchIndex } from '@/domain/search/search-index';
-
-export type Named = { name: string; brand?: string | null };
+import { bestFirst, foodOf, type Hit, isNamed, scoreOf } from '@/domain/search/hits';
+import type { Matcher } from '@/domain/search/match';
+import { type Reading, readingsOf } from '@/domain/search/readings';
+import type { Lexicon } from '@/domain/search/search-index';
+import { matcherFor } from '@/domain/search/short-list';
+import { positionOf } from '@/domain/search/sorted';
 
 export type PersonalFoods = {
   customFoods: Food[];
@@ -11,52 +12,106 @@ export type PersonalFoods = {
   useCounts: Record<string, number>;
 };
 
-export type Catalogue = { ids: string[]; everyday: string[] };
+export type Catalogue = {
+  /** Sorted. The index knows a food by its position here. */
+  ids: string[];
+  /** For each food, a number that it shares with near-identical rows. */
+  twins: number[];
+  everyday: string[];
+};
 
+/** Each part loads when it is first asked for. */
 export type Archive = {
-  index: () => SearchIndex;
   catalogue: () => Catalogue;
+  lexicon: () => Lexicon;
+  matcher: () => Matcher;
   food: (id: string) => Food | null;
 };
 
-const MAX_RESULTS = 60;
-const OWN_PRIOR = 70;
-const BOOST = 25;
+type Result = { id: string; score: number };
 
-function indexOf(items: readonly Named[]): SearchIndex {
-  return buildIndex(
-    items.map(({ name, brand }, food) => ({
-      food,
-      words: [...nameWords(name), ...asideWords(brand ?? '')],
-      prior: OWN_PRIOR,
-    })),
-  );
+const MAX_RESULTS = 50;
+const MAX_CANDIDATES = 70;
+const TWIN_PENALTY = 16;
+const BOOSTS = { favourite: 40, firstUse: 25, doubledUse: 6, max: 80 };
+
+function boostsOf({ favouriteIds, useCounts }: PersonalFoods): Map<string, number> {
+  const boosts = new Map(favouriteIds.map((id) => [id, BOOSTS.favourite]));
+  for (const [id, count] of Object.entries(useCounts)) {
+    if (count < 1) continue;
+    const forUse = BOOSTS.firstUse + Math.round(BOOSTS.doubledUse * Math.log2(count));
+    boosts.set(id, Math.min(BOOSTS.max, (boosts.get(id) ?? 0) + forUse));
+  }
+  return boosts;
 }
 
-export function filterNamed<T extends Named>(items: T[], query: string, known: Lexicon): T[] {
-  const matches = matchFoods(query, indexOf(items), known);
-  return items.filter((_, at) => matches.has(at));
+/** A personal food passes the best match only if the query names it: banana bread is no banana. */
+function personalScore(hit: Hit, boost: number, best: Hit | undefined): number {
+  const score = scoreOf(hit) + boost;
+  if (best === undefined || isNamed(hit) || !isNamed(best) || score < scoreOf(best)) return score;
+  return scoreOf(best) - 1 / (2 + score - scoreOf(best));
+}
+
+/** The scores of the best foods by position, each lowered for every twin that is ahead of it. */
+function leadingScores(hits: Int32Array, twins: number[]): Map<number, number> {
+  const scores = new Map<number, number>();
+  const twinsAhead = new Map<number, number>();
+  for (let at = 0; at < hits.length && scores.size < MAX_CANDIDATES; at++) {
+    const food = foodOf(hits[at]);
+    if (scores.has(food)) continue;
+    const ahead = twinsAhead.get(twins[food]) ?? 0;
+    twinsAhead.set(twins[food], ahead + 1);
+    scores.set(food, scoreOf(hits[at]) - ahead * TWIN_PENALTY);
+  }
+  return scores;
+}
+
+function createRanker(archive: Archive, personal: PersonalFoods): (readings: Reading[]) => Food[] {
+  const { ids, twins } = archive.catalogue();
+  const { customFoods } = personal;
+  const customById = new Map(customFoods.map((food) => [food.id, food]));
+  const boosts = boostsOf(personal);
+  const archiveBoosts = new Uint8Array(ids.length);
+  boosts.forEach((boost, id) => {
+    const food = positionOf(ids, id);
+    if (food >= 0) archiveBoosts[food] = boost;
+  });
+
+  return (readings) => {
+    const hitsByReading = readings.map(archive.matcher());
+    const hits = bestFirst(([] as Hit[]).concat(...hitsByReading));
+    const best = hits.at(0);
+    const scores = leadingScores(hits, twins);
+    const raise = (hit: Hit, score: number) =>
+      scores.set(foodOf(hit), Math.max(score, scores.get(foodOf(hit)) ?? score));
+
+    readings.forEach(({ isMeaning }, at) => {
+      if (isMeaning) raise(bestFirst(hitsByReading[at])[0], scoreOf(hits[0]) + 1 / at);
+    });
+    if (boosts.size > 0) {
+      for (const hit of hits) {
+        const boost = archiveBoosts[foodOf(hit)];
+        if (boost > 0) raise(hit, personalScore(hit, boost, best));
+      }
+    }
+
+    const results: Result[] = [];
+    scores.forEach((score, food) => results.push({ id: ids[food], score }));
+    for (const hit of readings.flatMap(matcherFor(customFoods))) {
+      const { id } = customFoods[foodOf(hit)];
+      results.push({ id, score: personalScore(hit, boosts.get(id) ?? 0, best) });
+    }
+    const ranked = new Set(results.sort((a, b) => b.score - a.score).map(({ id }) => id));
+    return [...ranked].slice(0, MAX_RESULTS).map((id) => customById.get(id) ?? archive.food(id)!);
+  };
 }
 
 export function createSearch(archive: Archive, personal: PersonalFoods): (query: string) => Food[] {
-  let ownIndex: SearchIndex | undefined;
-  const liked = new Set([...personal.favouriteIds, ...Object.keys(personal.useCounts)]);
+  let rank: ReturnType<typeof createRanker> | undefined;
   return (query) => {
-    const { ids, everyday } = archive.catalogue();
-    if (query.trim() === '') return everyday.map((id) => archive.food(id)!);
-    const index = archive.index();
-    ownIndex ??= indexOf(personal.customFoods);
-    const hits: { food: () => Food; score: number }[] = [];
-    matchFoods(query, index, index.lexicon).forEach((score, at) => {
-      const boost = liked.has(ids[at]) ? BOOST : 0;
-      hits.push({ food: () => archive.food(ids[at])!, score: score + boost });
-    });
-    matchFoods(query, ownIndex, index.lexicon).forEach((score, at) => {
-      hits.push({ food: () => personal.customFoods[at], score });
-    });
-    return hits
-      .sort((a, b) => b.score - a.score)
-      .slice(0, MAX_RESULTS)
-      .map((hit) => hit.food());
+    if (query.trim() === '') return archive.catalogue().everyday.map((id) => archive.food(id)!);
+    rank ??= createRanker(archive, personal);
+    const foods = rank(readingsOf(query, archive.lexicon()));
+    return foods.length > 0 ? foods : rank(readingsOf(query, archive.lexicon(), true));
   };
 }

@@ -25,12 +25,14 @@ export type NameTable = {
 /** A posting packs a name's number, the word's gain and two flags. A term's best come first. */
 export type SearchIndex = { lexicon: Lexicon; names: NameTable; postings: number[] };
 
-export const HEAD_FLAG = 1;
-export const NOUN_FLAG = 2;
-export const GAIN_SHIFT = 2;
-export const GAIN_MASK = 255;
-export const GAIN_OFFSET = 64;
-export const NAME_SHIFT = 10;
+export const POSTING = {
+  headFlag: 1,
+  nounFlag: 2,
+  gainShift: 2,
+  gainMask: 127,
+  gainOffset: 32,
+  nameShift: 9,
+};
 
 export function letterBits(word: string): number {
   let bits = 0;
@@ -39,8 +41,9 @@ export function letterBits(word: string): number {
 }
 
 function postingOf(name: number, { gain, role }: NameWord): number {
-  const flags = role === 'noun' ? NOUN_FLAG | HEAD_FLAG : role === 'head' ? HEAD_FLAG : 0;
-  return (name << NAME_SHIFT) | (Math.min(gain + GAIN_OFFSET, GAIN_MASK) << GAIN_SHIFT) | flags;
+  const { headFlag, nounFlag, gainShift, gainOffset, nameShift } = POSTING;
+  const flags = role === 'noun' ? nounFlag | headFlag : role === 'head' ? headFlag : 0;
+  return (name << nameShift) | ((gain + gainOffset) << gainShift) | flags;
 }
 
 export function buildIndex(indexed: readonly IndexedName[]): SearchIndex {

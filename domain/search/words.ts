@@ -1,13 +1,9 @@
 import pluralize from 'pluralize';
 
 /** Words that tie a name together and say nothing of the food. */
-const LINKS = new Set(
+export const LINKS: ReadonlySet<string> = new Set(
   'a an and or of the with in on from to for as at by de du la le au aux al en n'.split(' '),
 );
-
-export function isLink(word: string): boolean {
-  return LINKS.has(word);
-}
 
 /** Lower-case words without accents or apostrophes, in any script. */
 export function splitWords(text: string): string[] {
@@ -17,6 +13,7 @@ export function splitWords(text: string): string[] {
       .toLowerCase()
       .replace(/[\u0300-\u036f'’]/g, '')
       .replaceAll('œ', 'oe')
+      .replace(/\b(\w) ?& ?(\w)(?=s?\b)/g, '$1$2')
       .match(/\d+(\.\d+)?|[\p{L}\p{M}]+/gu) ?? []
   );
 }
@@ -25,4 +22,9 @@ export function splitWords(text: string): string[] {
 export function stemOf(word: string): string {
   const singular = word.length > 3 && word.endsWith('s') ? pluralize.singular(word) : word;
   return singular.length > 4 ? singular.replace(/(ie|y)$/, 'i').replace(/che$/, 'ch') : singular;
+}
+
+/** A set of stems, from words separated by white space. */
+export function stemSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/).map(stemOf));
 }

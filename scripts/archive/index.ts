@@ -6,10 +6,10 @@ import { toArchiveRow } from '@/domain/archive-row';
 import { originOf } from '@/domain/food';
 import { readCiqual } from '@/scripts/archive/ciqual';
 import { readCofid } from '@/scripts/archive/cofid';
-import { readCsv } from '@/scripts/archive/csv';
 import { groupBy } from '@/scripts/archive/group-by';
 import { searchFiles } from '@/scripts/archive/search-files';
 import { selectFoods } from '@/scripts/archive/select';
+import { readSurvey } from '@/scripts/archive/survey';
 import { readFndds, readSrLegacy } from '@/scripts/archive/usda';
 
 const OUTPUT = path.join(__dirname, '../../assets/archive');
@@ -27,7 +27,7 @@ const [folder] = positionals;
 // Of rows that share a name and agree, the one from the earliest table here is kept.
 const rows = [readFndds, readSrLegacy, readCofid, readCiqual].flatMap((read) => read(folder));
 const { foods, omissions } = selectFoods(rows);
-const search = searchFiles(foods, readCsv(folder, 'usda-fndds/times-reported-2015-2016.csv'));
+const search = searchFiles(foods, readSurvey(folder));
 
 mkdirSync(path.join(OUTPUT, 'search'), { recursive: true });
 for (const [table, tableFoods] of groupBy(foods, (food) => originOf(food.id))) {

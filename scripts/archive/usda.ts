@@ -46,7 +46,7 @@ export function readFndds(folder: string): TableFood[] {
       otherNames: row.additional_descriptions.split(';').filter(Boolean),
       isGeneric: /\bNFS\b|\bNS as to\b/.test(row.description),
       isBabyFood: /^(Baby|Formula|Human milk)/.test(row.wweia_category),
-      needsCooking: row.wweia_code.startsWith('2') && row.wweia_category !== 'Nuts and seeds',
+      needsCooking: /^(2(?!804)|400)/.test(row.wweia_code),
     };
   });
 }
