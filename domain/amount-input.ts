@@ -1,11 +1,25 @@
 import { z } from 'zod';
 
-import type { Serving } from '@/domain/entry';
+import { type Serving, servingSchema } from '@/domain/entry';
 import { exact } from '@/domain/exact';
-import { gramsField, MAX_GRAMS, portionCountField, refuse } from '@/domain/fields';
+import {
+  gramsField,
+  MAX_GRAMS,
+  PORTION_COUNT_RANGE,
+  portionCountField,
+  refuse,
+} from '@/domain/fields';
 import type { Food, Portion } from '@/domain/food';
+import { parseTyped } from '@/domain/typed-number';
 
-export type Amount = Pick<Serving, 'grams' | 'portionId' | 'portionLabel' | 'portionCount'>;
+export const amountSchema = servingSchema.pick({
+  grams: true,
+  portionId: true,
+  portionLabel: true,
+  portionCount: true,
+});
+
+export type Amount = z.infer<typeof amountSchema>;
 export type FoodSnapshot = Omit<Serving, keyof Amount>;
 /** `quantity` counts portions when `portionId` is set, and grams otherwise. */
 export type AmountInput = { portionId: string | null; quantity: string };
@@ -21,19 +35,36 @@ function inPortions(portion: Portion, count: number): Amount {
   return { grams, portionId: portion.id, portionLabel: portion.label, portionCount: count };
 }
 
-export function amountField(portions: readonly Portion[]): z.ZodType<Amount, AmountInput> {
+export function servingForm(
+  snapshot: FoodSnapshot,
+  portions: readonly Portion[],
+): z.ZodType<Serving, AmountInput> {
   return z.custom<AmountInput>().transform(({ portionId, quantity }, context) => {
     const portion = portions.find(({ id }) => id === portionId);
     const typed = (portion ? portionCountField : gramsField).safeParse(quantity);
     if (!typed.success) {
-      for (const issue of typed.error.issues) context.addIssue({ ...issue });
+      for (const issue of typed.error.issues) context.addIssue({ ...issue, path: ['quantity'] });
       return z.NEVER;
     }
     const amount = portion ? inPortions(portion, typed.data) : inGrams(typed.data);
     return amount.grams > MAX_GRAMS
-      ? refuse(context, 'portionsTooHeavy', { params: { grams: amount.grams, max: MAX_GRAMS } })
-      : amount;
+      ? refuse(context, 'portionsTooHeavy', {
+          params: { grams: amount.grams, max: MAX_GRAMS },
+          path: ['quantity'],
+        })
+      : { ...snapshot, ...amount };
   });
+}
+
+/** The next round quantity up or down, within the limits. */
+export function stepped(quantity: string, isByPortion: boolean, direction: 1 | -1): number {
+  const { min, max, step } = isByPortion
+    ? { ...PORTION_COUNT_RANGE, step: 0.5 }
+    : { min: 1, max: MAX_GRAMS, step: 5 };
+  const typed = parseTyped(quantity);
+  const steps = typed.kind === 'number' ? typed.value / step : 0;
+  const next = (direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1) * step;
+  return Math.min(Math.max(next, min), max);
 }
 
 export function fullName(food: Pick<Food, 'name' | 'brand'>): string {

@@ -13,8 +13,8 @@ export type Dose = {
   share: number;
   /** The carbohydrate divided by each ratio. */
   terms: { carbs: number; ratio: number }[];
-  /** The units for the food alone, where the meal has an alcoholic drink. */
-  unitsWithoutAlcohol: number | null;
+  /** The dose without the meal's alcoholic drinks, if it has any. */
+  foodAlone: Dose | null;
 };
 
 function termsOf(items: readonly Dosed[]): { carbs: Fraction; ratio: number }[] {
@@ -36,7 +36,7 @@ export function doseOf(items: readonly Dosed[]): Dose {
     units: unrounded.mul(2).add(1, 2).floor().valueOf() / 2,
     share: unrounded.floor(2).valueOf(),
     terms: terms.map((term) => ({ ...term, carbs: term.carbs.valueOf() })),
-    unitsWithoutAlcohol: hasAlcohol ? doseOf(items.filter((item) => !item.isAlcohol)).units : null,
+    foodAlone: hasAlcohol ? doseOf(items.filter((item) => !item.isAlcohol)) : null,
   };
 }
 

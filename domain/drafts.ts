@@ -1,11 +1,18 @@
 import { type Day, dayOf, type Time, timeOf } from '@/domain/dates';
 import { type Dose, doseOf } from '@/domain/dose';
-import { type DoseRecord, type Entry, type EntryDraft, type Log, servingOf } from '@/domain/entry';
+import {
+  type DoseRecord,
+  type Entry,
+  type EntryDraft,
+  type Log,
+  type Placement,
+  servingOf,
+} from '@/domain/entry';
 import { type RatioChange, ratiosOn } from '@/domain/ratios';
 import {
   entriesIn,
   inTimeOrder,
-  type Lead,
+  latestSitting,
   leadOf,
   type Sitting,
   sittingsOfDay,
@@ -19,7 +26,7 @@ export type DraftContext = {
 };
 
 /** A sitting as it would be after saving, and the part of it that is being saved. */
-export type Forecast = { sitting: Sitting; lead: Lead; own: Dose; isAlone: boolean };
+export type Forecast = { sitting: Sitting; own: Dose; isAlone: boolean; isLatest: boolean };
 
 const USUAL_TIMES: Record<Slot, Time | null> = {
   breakfast: '08:00',
@@ -95,17 +102,16 @@ export function dayAfter(day: Log, source: Log, saved: readonly Entry[]): Log {
 }
 
 export function forecastOf(after: Log, saved: readonly Entry[], now: Date): Forecast[] {
-  return sittingsOfDay(after).flatMap((sitting) => {
+  const sittings = sittingsOfDay(after);
+  return sittings.flatMap((sitting) => {
     const own = sitting.entries.filter((entry) => saved.includes(entry));
     if (own.length === 0) return [];
-    const lead = leadOf(sitting, now);
-    return [
-      {
-        sitting,
-        lead,
-        own: doseOf(own),
-        isAlone: lead.entries.every((entry) => own.includes(entry)),
-      },
-    ];
+    const isAlone = leadOf(sitting, now).entries.every((entry) => own.includes(entry));
+    const isLatest = sitting === latestSitting(sittings, own[0].date, now);
+    return [{ sitting, own: doseOf(own), isAlone, isLatest }];
   });
+}
+
+export function placedNow(slot: Slot, now: Date): Placement {
+  return { date: dayOf(now), slot, time: timeOf(now), isLow: false };
 }

@@ -12,17 +12,21 @@ export type RatioInput = {
   slotRatios: Record<Slot, string>;
 };
 
-/** In single mode the slot fields are hidden, so the saved per-slot ratios are kept as they are. */
-export function ratioForm(saved: RatioSettings): z.ZodType<RatioSettings, RatioInput> {
+/** Whatever the form hides (the slot fields, or without premium the mode too) is kept as saved. */
+export function ratioForm(
+  saved: RatioSettings,
+  isPremium: boolean,
+): z.ZodType<RatioSettings, RatioInput> {
+  const single = z.object({
+    ratioMode: z.custom<RatioInput['ratioMode']>().transform(() => saved.ratioMode),
+    ratioSingle: ratioField,
+    slotRatios: z.custom<RatioInput['slotRatios']>().transform(() => saved.slotRatios),
+  });
+  if (!isPremium) return single;
   return z.discriminatedUnion('ratioMode', [
-    z.object({
-      ratioMode: z.literal('single'),
-      ratioSingle: ratioField,
-      slotRatios: z.custom<RatioInput['slotRatios']>().transform(() => saved.slotRatios),
-    }),
-    z.object({
+    single.extend({ ratioMode: z.literal('single') }),
+    single.extend({
       ratioMode: z.literal('perSlot'),
-      ratioSingle: ratioField,
       slotRatios: z.object(bySlot(() => ratioField)),
     }),
   ]);
@@ -30,12 +34,13 @@ export function ratioForm(saved: RatioSettings): z.ZodType<RatioSettings, RatioI
 
 export type RatioEffect = { sitting: Sitting; units: number };
 
-/** What new ratios would make of each of today's sittings. */
+/** What new ratios would make of those of today's sittings that they touch. */
 export function ratioEffects(today: Log, ratios: SlotRatios): RatioEffect[] {
   const entries = today.entries.map((entry) => ({ ...entry, ratioUsed: ratios[entry.slot] }));
   const after = sittingsOfDay({ ...today, entries });
-  return sittingsOfDay(today).map((sitting, index) => ({
-    sitting,
-    units: after[index].dose.units,
-  }));
+  return sittingsOfDay(today)
+    .map((sitting, index) => ({ sitting, units: after[index].dose.units }))
+    .filter(({ sitting }) =>
+      sitting.entries.some((entry) => entry.ratioUsed !== ratios[entry.slot]),
+    );
 }

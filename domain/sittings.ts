@@ -1,4 +1,4 @@
-import { dayOf, MINUTE_MS, minutesOf, type Time, timeOf } from '@/domain/dates';
+import { type Day, dayOf, MINUTE_MS, minutesOf, type Time, timeOf } from '@/domain/dates';
 import { type Dose, doseOf } from '@/domain/dose';
 import type { DoseRecord, Entry, Log } from '@/domain/entry';
 import { exact } from '@/domain/exact';
@@ -118,8 +118,13 @@ export function isPlanned(sitting: Pick<Sitting, 'time'>, now: Date): boolean {
 const lastSaved = (sitting: Sitting): number =>
   Math.max(0, ...sitting.entries.map((entry) => entry.createdAt));
 
-/** Of today's sittings, the only one whose figure may be acted on. */
-export function latestSitting(sittings: readonly Sitting[], now: Date): Sitting | undefined {
+/** The only sitting whose figure may be acted on. No day but today has one. */
+export function latestSitting(
+  sittings: readonly Sitting[],
+  date: Day,
+  now: Date,
+): Sitting | undefined {
+  if (date !== dayOf(now)) return undefined;
   return sittings
     .filter((sitting) => !isPlanned(sitting, now))
     .sort((a, b) => minutesOf(a.time) - minutesOf(b.time) || lastSaved(a) - lastSaved(b))
