@@ -1,0 +1,106 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, IconButton } from '@/components/ui/button';
+import { Row, Stack } from '@/components/ui/layout';
+import { SaveFailure } from '@/components/ui/notice';
+import { Heading, Text } from '@/components/ui/text';
+import { CONTENT_WIDTH, GAP, GUTTER, RADIUS } from '@/constants/layout';
+import { useAction } from '@/hooks/use-action';
+import { useTheme } from '@/hooks/use-theme';
+
+/** True while something must be read before any screen: open sheets then step aside too. */
+export const CoveredContext = createContext(false);
+
+/** Open for as long as it is rendered. */
+export function Sheet({
+  children,
+  onClose,
+  title,
+}: {
+  children: ReactNode;
+  onClose: () => void;
+  title: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  if (useContext(CoveredContext)) return null;
+  return (
+    <Modal
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      transparent>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: theme.scrim, paddingTop: insets.top + GUTTER }]}>
+        <View
+          onResponderRelease={onClose}
+          onStartShouldSetResponder={() => true}
+          style={styles.scrim}
+        />
+        <ScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.panel, { backgroundColor: theme.card }]}>
+          <Row>
+            <Stack isGrowing>
+              <Heading>{title}</Heading>
+            </Stack>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+export function ConfirmSheet({
+  cancelLabel,
+  confirmLabel,
+  onClose,
+  onConfirm,
+  text,
+  title,
+}: {
+  cancelLabel?: string;
+  confirmLabel: string;
+  onClose: () => void;
+  onConfirm: () => Promise<unknown>;
+  text: string;
+  title: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const action = useAction();
+  return (
+    <Sheet onClose={onClose} title={title}>
+      <Text>{text}</Text>
+      <SaveFailure hasFailed={action.hasFailed} />
+      <Button
+        isBusy={action.isBusy}
+        kind="destructive"
+        label={confirmLabel}
+        onPress={() => action.run(onConfirm)}
+      />
+      <Button kind="quiet" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: GAP },
+  panel: {
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+    flexGrow: 0,
+    maxWidth: CONTENT_WIDTH,
+    width: '100%',
+  },
+  scrim: { flex: 1 },
+});
