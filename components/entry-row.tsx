@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Stack } from '@/components/ui/layout';
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { GAP, RADIUS } from '@/constants/layout';
+import type { Time } from '@/domain/dates';
+import { carbsOf, type Serving } from '@/domain/entry';
+import { useTheme } from '@/hooks/use-theme';
+import { formatGrams, formatTime, servingAmount, servingName } from '@/services/format';
+
+/** One food in a well: its name over its amount, and its carbohydrate at the right. */
+export function EntryRow({
+  onPress,
+  serving,
+}: {
+  onPress?: () => void;
+  serving: Serving & { time?: Time };
+}): ReactNode {
+  const style = [styles.row, { backgroundColor: useTheme().well }];
+  const content = (
+    <>
+      <Stack gap={2} isGrowing>
+        <Text colour="heading" variant="label">
+          {servingName(serving)}
+        </Text>
+        <Text colour="label" variant="caption">
+          {serving.time
+            ? `${servingAmount(serving)} · ${formatTime(serving.time)}`
+            : servingAmount(serving)}
+        </Text>
+      </Stack>
+      <Text isFigure variant="strong">
+        {formatGrams(carbsOf([serving]))}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Tap onPress={onPress} style={style} testID="entry">
+      {content}
+    </Tap>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    borderRadius: RADIUS,
+    flexDirection: 'row',
+    gap: GAP,
+    paddingHorizontal: GAP,
+    paddingVertical: 8,
+  },
+});

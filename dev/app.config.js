@@ -1,0 +1,8 @@
+const { getConfig } = require('expo/config');
+const path = require('node:path');
+
+const { name, scheme, slug, userInterfaceStyle, version } = getConfig(path.dirname(__dirname), {
+  skipPlugins: true,
+}).exp;
+
+module.exports = { name, scheme, slug, userInterfaceStyle, version };

@@ -1,0 +1,1 @@
+export { documents as browserDocuments } from '@/services/platform/documents';
