@@ -60,24 +60,29 @@ export function InsulinFigure({
     ],
     testID: `insulin-${weight}`,
   };
+  const isMinor = weight === 'minor';
+  const reminderTag = (
+    <Row gap={4} style={styles.end}>
+      <Text colour="label" variant="caption">
+        {reminder}
+      </Text>
+      {onPress ? (
+        <Icon colour="label" name={isRecorded ? 'edit' : 'info-outline'} size={14} />
+      ) : null}
+    </Row>
+  );
   const content = (
     <>
       <Row gap={8} isSpread>
         <Text variant="tag">{label}</Text>
-        <Row gap={4} style={styles.end}>
-          <Text colour="label" variant="caption">
-            {reminder}
-          </Text>
-          {onPress ? (
-            <Icon colour="label" name={isRecorded ? 'edit' : 'info-outline'} size={14} />
-          ) : null}
-        </Row>
+        {isMinor ? null : reminderTag}
       </Row>
-      <Row isSpread>
-        <Text colour="heading" isFigure variant={SIZES[weight].carbs}>
+      <Row gap={8} isSpread>
+        <Text colour={isMinor ? 'label' : 'heading'} isFigure variant={SIZES[weight].carbs}>
           {carbs === null ? NO_VALUE : t('amounts.carbs', { value: formatGrams(carbs) })}
         </Text>
-        <Row gap={4} style={styles.end}>
+        <Row gap={6} isWrapping style={styles.end}>
+          {isMinor ? reminderTag : null}
           {isRecorded ? <Icon colour="success" name="check-circle" size={18} /> : null}
           <Text colour="insulin" isFigure variant={SIZES[weight].units}>
             {shown}
@@ -104,7 +109,7 @@ export function InsulinFigure({
 }
 
 const styles = StyleSheet.create({
-  end: { marginLeft: 'auto' },
+  end: { justifyContent: 'flex-end', marginLeft: 'auto' },
   frame: { borderRadius: RADIUS, paddingHorizontal: GAP, paddingVertical: 2 },
   lead: { paddingVertical: 8 },
 });

@@ -29,7 +29,6 @@ export function SearchField({
       onChangeText={onChange}
       onFocus={onFocus}
       placeholder={t('search.field')}
-      selectTextOnFocus
       value={value}
     />
   );

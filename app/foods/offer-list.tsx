@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { MealSheet } from '@/app/foods/meal-sheet';
 import {
@@ -90,6 +90,7 @@ export function OfferList({ destination }: { destination: Destination }): ReactN
           />
         }
         ListHeaderComponentStyle={styles.tabs}
+        onScrollBeginDrag={Keyboard.dismiss}
         ref={list}
         renderItem={({ item }) =>
           item.kind === 'heading' ? (
@@ -109,7 +110,11 @@ function OfferRow({ offer, onOpen }: { offer: Offer; onOpen: () => void }): Reac
   const { t } = useTranslation();
   const { plate } = useStores();
   const ticked = usePlateItems().find(({ id }) => id === offer.id);
-  const onToggle = (): void => (ticked ? plate.remove(offer.id) : plate.put(offer));
+  const onToggle = (): void => {
+    Keyboard.dismiss();
+    if (ticked) plate.remove(offer.id);
+    else plate.put(offer);
+  };
   const isMeal = offer.kind === 'meal';
   return (
     <FoodRow

@@ -9,6 +9,7 @@ import { Row, Stack } from '@/components/ui/layout';
 import { ScrollContext } from '@/components/ui/reveal';
 import { Heading, Text } from '@/components/ui/text';
 import { CONTENT_WIDTH, GAP, GUTTER } from '@/constants/layout';
+import { useIsKeyboardOpen } from '@/hooks/use-keyboard';
 import { useTheme } from '@/hooks/use-theme';
 
 const LONG_TITLE = 20;
@@ -52,7 +53,9 @@ export function Page({
   const scroll = useRef<ScrollView>(null);
   const scrolling = useMemo(() => ({ content, scroll }), []);
   const isPushed = kind === 'pushed';
-  const hasFoot = Boolean(action || summary);
+  // Above a keyboard there is room for search results or for the foot, but not for both.
+  const isSearching = useIsKeyboardOpen() && isList;
+  const hasFoot = Boolean(action || summary) && !isSearching;
 
   const heading = (
     <Stack gap={2}>
@@ -139,7 +142,7 @@ export function Page({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: GUTTER - GAP, paddingVertical: 4 },
+  bar: { paddingLeft: GUTTER - GAP, paddingRight: GUTTER, paddingVertical: 4 },
   column: {
     alignSelf: 'center',
     maxWidth: CONTENT_WIDTH,

@@ -34,7 +34,7 @@ export const profile = {
     noBackup: 'No backup made yet',
     personalData: 'Personal data',
     sex: 'Sex',
-    summary: '{{sex}}, {{age}} · {{height}} cm · {{weight}} kg · {{type}}',
+    summary: '{{sex}}, {{age}} · {{type}}\n{{height}} cm · {{weight}} kg',
     weight: 'Weight',
     yourDiary: 'Your diary',
   },
