@@ -5,4 +5,11 @@ const { name, scheme, slug, userInterfaceStyle, version } = getConfig(path.dirna
   skipPlugins: true,
 }).exp;
 
-module.exports = { name, scheme, slug, userInterfaceStyle, version };
+module.exports = {
+  name,
+  scheme,
+  slug,
+  userInterfaceStyle,
+  version,
+  web: { favicon: path.join(__dirname, '../assets/identity/favicon.png') },
+};
