@@ -96,6 +96,27 @@ export class App {
     await this.onDiary();
   }
 
+  async openCarbs(carbs: string, { slot = 'Breakfast', time }: Meal = {}) {
+    await this.tap(`Add to ${slot}`);
+    await this.tap('Carbs only');
+    await this.field('Carbohydrate').fill(carbs);
+    if (time) await this.field('Time').fill(time);
+  }
+
+  async addCarbs(carbs: string, meal?: Meal) {
+    await this.openCarbs(carbs, meal);
+    await this.tap('Add');
+    await this.onDiary();
+  }
+
+  /** Records the latest sitting's dose, as suggested unless `units` are given. */
+  async recordDose(units?: string) {
+    await this.tap('Record dose taken');
+    if (units) await this.field('Units taken').fill(units);
+    await this.tap('Record');
+    await expect(this.sheet()).toBeHidden();
+  }
+
   async setRatio(ratio: string) {
     await this.openFromProfile('Insulin ratio');
     await this.field('1 unit covers').fill(ratio);
