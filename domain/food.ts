@@ -21,6 +21,11 @@ export const foodSchema = z.object({
 export type Portion = z.infer<typeof portionSchema>;
 export type Food = z.infer<typeof foodSchema>;
 
+/** The portion that a per-serving label or a weighed recipe yields. */
+export const SERVING_ID = 'serving';
+/** A serving of a dish that was never weighed. Its grams are a share of the raw ingredients. */
+export const UNWEIGHED_SERVING_ID = 'unweighed-serving';
+
 export type FoodOrigin = 'fndds' | 'sr' | 'cofid' | 'ciqual' | 'custom';
 
 export function originOf(foodId: string): FoodOrigin {
