@@ -1,5 +1,5 @@
 import { common } from '@/constants/locales/en/common';
-import { customFoods } from '@/constants/locales/en/custom-foods';
+import { customFoodProblems, customFoods } from '@/constants/locales/en/custom-foods';
 import { data } from '@/constants/locales/en/data';
 import { diary } from '@/constants/locales/en/diary';
 import { dose } from '@/constants/locales/en/dose';
@@ -20,4 +20,5 @@ export const en = {
   ...premium,
   ...profile,
   ...report,
+  problems: { ...common.problems, ...customFoodProblems },
 };
