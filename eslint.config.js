@@ -46,6 +46,7 @@ module.exports = defineConfig([
           groups: [['builtin', 'external'], 'internal'],
           'newlines-between': 'always',
           pathGroups: [{ group: 'internal', pattern: '@/**' }],
+          pathGroupsExcludedImportTypes: [],
         },
       ],
     },

@@ -6,6 +6,7 @@ import { Pills } from '@/components/ui/pills';
 import { Stepper } from '@/components/ui/stepper';
 import { ViewSwitch } from '@/components/ui/view-switch';
 import { type Amount, type AmountInput, stepped } from '@/domain/amount-input';
+import { isPortionsOnly } from '@/domain/custom-food';
 import type { Portion } from '@/domain/food';
 import type { Form } from '@/hooks/use-form';
 import { fieldText, formatGrams } from '@/services/format';
@@ -28,6 +29,8 @@ export function AmountFields({
   const { t } = useTranslation();
   const { portionId, quantity } = form.values;
   const isByPortion = portionId !== null;
+  const canWeigh = !isPortionsOnly({ portions });
+  const weight = canWeigh && form.parsed ? `= ${formatGrams(form.parsed.grams)}` : undefined;
   const labels = new Map(
     portions.map(({ grams, id, label }) => [id, `${label} · ${formatGrams(grams, 3)}`]),
   );
@@ -42,7 +45,7 @@ export function AmountFields({
 
   return (
     <Card>
-      {portions.length > 0 ? (
+      {portions.length > 0 && canWeigh ? (
         <ViewSwitch
           label={t('amount.mode')}
           labelOf={(mode) => t(`amount.modes.${mode}`)}
@@ -58,15 +61,9 @@ export function AmountFields({
         onStep={(direction) =>
           form.set('quantity', fieldText(stepped(quantity, isByPortion, direction)))
         }
-        unit={
-          isByPortion
-            ? form.parsed
-              ? `= ${formatGrams(form.parsed.grams)}`
-              : undefined
-            : t('units.g')
-        }
+        unit={isByPortion ? weight : t('units.g')}
       />
-      {isByPortion ? (
+      {isByPortion && canWeigh ? (
         <Pills
           label={t('amount.portion')}
           labelOf={(id) => labels.get(id) ?? id}

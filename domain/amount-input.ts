@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isPortionsOnly } from '@/domain/custom-food';
 import { type Serving, servingSchema } from '@/domain/entry';
 import { exact } from '@/domain/exact';
 import {
@@ -9,7 +10,7 @@ import {
   portionCountField,
   refuse,
 } from '@/domain/fields';
-import type { Food, Portion } from '@/domain/food';
+import { type Food, type Portion, UNWEIGHED_SERVING_ID } from '@/domain/food';
 import { parseTyped } from '@/domain/typed-number';
 
 export const amountSchema = servingSchema.pick({
@@ -67,6 +68,11 @@ export function stepped(quantity: string, isByPortion: boolean, direction: 1 | -
   return Math.min(Math.max(next, min), max);
 }
 
+/** Servings of a dish that was never weighed, whose grams mean nothing on a scale. */
+export function isUnweighed(amount: Amount): boolean {
+  return amount.portionId === UNWEIGHED_SERVING_ID;
+}
+
 export function fullName(food: Pick<Food, 'name' | 'brand'>): string {
   return food.brand ? `${food.name} (${food.brand})` : food.name;
 }
@@ -82,18 +88,19 @@ export function snapshotOf(food: Food): FoodSnapshot {
 
 /** The amount last used, or else one of the food's most ordinary portion. */
 export function usualAmount(food: Food, last: Amount | null): Amount {
-  if (!last) {
-    const portion = food.portions.find(({ grams }) => grams <= MAX_GRAMS);
-    return portion ? inPortions(portion, 1) : inGrams(PLAIN_GRAMS);
-  }
-  const portion = food.portions.find(({ id }) => id === last.portionId);
-  const again = portion && last.portionCount ? inPortions(portion, last.portionCount) : null;
-  return again && again.grams <= MAX_GRAMS ? again : inGrams(last.grams);
+  const lastPortion = food.portions.find(({ id }) => id === last?.portionId);
+  const again =
+    lastPortion && last?.portionCount ? inPortions(lastPortion, last.portionCount) : null;
+  if (again && again.grams <= MAX_GRAMS) return again;
+  if (last && !isUnweighed(last) && !isPortionsOnly(food)) return inGrams(last.grams);
+  const portion = food.portions.find(({ grams }) => grams <= MAX_GRAMS);
+  return portion ? inPortions(portion, 1) : inGrams(PLAIN_GRAMS);
 }
 
 /** The portions to edit an entry with. Its own keeps the weight that it was logged at. */
 export function portionsFor(logged: Amount, food: Food | null): Portion[] {
-  const others = (food?.portions ?? []).filter(({ id }) => id !== logged.portionId);
+  const isComparable = food && !isPortionsOnly(food) && !isUnweighed(logged);
+  const others = isComparable ? food.portions.filter(({ id }) => id !== logged.portionId) : [];
   if (!logged.portionId || !logged.portionCount) return others;
   const grams = exact(logged.grams).div(exact(logged.portionCount)).valueOf();
   return [{ id: logged.portionId, label: logged.portionLabel ?? '', grams }, ...others];

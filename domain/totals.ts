@@ -1,5 +1,5 @@
 import { carbsOf, type Serving } from '@/domain/entry';
-import { byNutrient, type NutrientKey, type Nutrients } from '@/domain/nutrients';
+import { byNutrient, type NutrientKey } from '@/domain/nutrients';
 
 /** `amount` is null when every food lacks the value; `lacking` counts those that do. */
 export type Totals = Record<NutrientKey, { amount: number | null; lacking: number }>;
@@ -16,8 +16,4 @@ export function totalsOf(
     );
     return { amount: lacking > 0 && lacking === servings.length ? null : amount, lacking };
   });
-}
-
-export function totalsPer100(nutrients: Nutrients): Totals {
-  return totalsOf([{ grams: 100, nutrientsSnapshot: nutrients }]);
 }

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { isUnweighed } from '@/domain/amount-input';
 import { type Day, shiftDay, type Time } from '@/domain/dates';
 import { isBareCarbs, type Serving } from '@/domain/entry';
 import { exact } from '@/domain/exact';
@@ -101,7 +102,7 @@ export function servingAmount(serving: Serving): string {
   if (isBareCarbs(serving)) return t('amounts.carbs', { value: weight });
   return serving.portionCount === null
     ? weight
-    : t('servings.portions', {
+    : t(isUnweighed(serving) ? 'servings.unweighed' : 'servings.portions', {
         number: formatNumber(serving.portionCount, 3),
         label: serving.portionLabel ?? '',
         weight,

@@ -7,7 +7,7 @@ import { PlacementFields } from '@/app/entries/placement-fields';
 import { useLogging } from '@/app/entries/use-logging';
 import type { Navigation, ScreenProps } from '@/app/routes';
 import { AmountFields, amountInputOf } from '@/components/amount-fields';
-import { NutrientList } from '@/components/nutrient-list';
+import { FoodFacts } from '@/components/food-facts';
 import { IconButton } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { PendingPage } from '@/components/ui/pending-page';
@@ -17,7 +17,6 @@ import { Switch } from '@/components/ui/switch';
 import { portionsFor, servingForm } from '@/domain/amount-input';
 import { type Entry, isBareCarbs, type Log } from '@/domain/entry';
 import type { Portion } from '@/domain/food';
-import { totalsPer100 } from '@/domain/totals';
 import { useForm } from '@/hooks/use-form';
 import { useStored } from '@/hooks/use-stored';
 import { useStores } from '@/hooks/use-stores';
@@ -104,7 +103,7 @@ function EntryForm({ entry, portions, source }: Editable): ReactNode {
         />
       </PlacementFields>
       {isBareCarbs(entry) ? null : (
-        <NutrientList title={t('food.per100')} totals={totalsPer100(entry.nutrientsSnapshot)} />
+        <FoodFacts nutrients={entry.nutrientsSnapshot} portions={portions} />
       )}
       {logging.question}
       {isDeleting ? (

@@ -5,7 +5,7 @@ import { EditFoodButton } from '@/app/custom-foods/edit-food-button';
 import { ServingPage } from '@/app/entries/serving-page';
 import type { ScreenProps } from '@/app/routes';
 import { AmountFields, amountInputOf } from '@/components/amount-fields';
-import { NutrientList } from '@/components/nutrient-list';
+import { FoodFacts } from '@/components/food-facts';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SaveFailure } from '@/components/ui/notice';
@@ -13,7 +13,6 @@ import { PendingPage } from '@/components/ui/pending-page';
 import { Heading, Text } from '@/components/ui/text';
 import { fullName, servingForm, snapshotOf, usualAmount } from '@/domain/amount-input';
 import { originOf } from '@/domain/food';
-import { totalsPer100 } from '@/domain/totals';
 import { useAction } from '@/hooks/use-action';
 import { useStored } from '@/hooks/use-stored';
 import { usePlateItems, useStores } from '@/hooks/use-stores';
@@ -68,7 +67,7 @@ export default function FoodCardScreen({ route }: ScreenProps<'FoodCard'>): Reac
       schema={servingForm(snapshotOf(food), food.portions)}
       subtitle={`${t('food.carbsPer100', { grams: formatGrams(food.nutrients.carbs) })} · ${t(`origins.${origin}.name`)}`}
       title={fullName(food)}>
-      <NutrientList title={t('food.per100')} totals={totalsPer100(food.nutrients)} />
+      <FoodFacts nutrients={food.nutrients} portions={food.portions} />
       <Card>
         <Heading variant="strong">
           {t('food.source', { name: t(`origins.${origin}.name`) })}

@@ -1,7 +1,7 @@
-import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppVersion } from '@/components/app-version';
 import { Button } from '@/components/ui/button';
 import { Notice, SaveFailure } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
@@ -35,9 +35,7 @@ export default function DisclaimerScreen({ route }: { route: { name: string } })
         />
       ))}
       <Notice text={t('common.medicalNote')} title={t('disclaimer.medical')} />
-      <Text isCentred variant="caption">
-        {t('common.version', { version: Constants.expoConfig?.version ?? '' })}
-      </Text>
+      <AppVersion />
     </>
   );
   if (route.name !== 'Welcome') return <Page title={t('disclaimer.title')}>{content}</Page>;

@@ -8,6 +8,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { UndoBar } from '@/app/entries/undo-bar';
 import type { Navigation } from '@/app/routes';
 import { DayMeals } from '@/app/tabs/day-meals';
+import { Trends } from '@/app/tabs/trends';
 import { DateBar } from '@/components/date-bar';
 import { NutrientList } from '@/components/nutrient-list';
 import { Button } from '@/components/ui/button';
@@ -18,7 +19,7 @@ import { ViewSwitch } from '@/components/ui/view-switch';
 import { UnreadableNotice } from '@/components/unreadable-notice';
 import { GAP } from '@/constants/layout';
 import { LOW_ICON } from '@/constants/slot-icons';
-import { shiftDay } from '@/domain/dates';
+import { type Day, shiftDay } from '@/domain/dates';
 import { offlineDaysLeft } from '@/domain/entitlement';
 import { totalsOf } from '@/domain/totals';
 import { usePorts } from '@/hooks/use-ports';
@@ -45,16 +46,6 @@ export default function DiaryScreen(): ReactNode {
   const today = useToday();
   const date = useView((state) => state.chosenDay) ?? today;
   const shown = useView((state) => state.diaryView);
-  const day = useDay(date);
-
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-24, 24])
-    .failOffsetY([-16, 16])
-    .onEnd(({ translationX }, isComplete) => {
-      if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
-        view.showDay(shiftDay(date, -Math.sign(translationX)));
-    });
 
   return (
     <Page
@@ -86,26 +77,45 @@ export default function DiaryScreen(): ReactNode {
         value={shown}
       />
       <OfflineWarning />
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} style={styles.day}>
-          <NotReady state={day} />
-          {day.value ? (
-            <>
-              <UnreadableNotice count={day.value.unreadable.length} />
-              {shown === 'meals' ? (
-                <DayMeals date={date} day={day.value} />
-              ) : (
-                <NutrientList
-                  isDay
-                  title={t('nutrition.title')}
-                  totals={totalsOf(day.value.entries)}
-                />
-              )}
-            </>
-          ) : null}
-        </View>
-      </GestureDetector>
+      {shown === 'trends' ? <Trends /> : <SwipedDay date={date} shown={shown} />}
     </Page>
+  );
+}
+
+function SwipedDay({ date, shown }: { date: Day; shown: 'meals' | 'nutrition' }): ReactNode {
+  const { t } = useTranslation();
+  const { view } = useStores();
+  const day = useDay(date);
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-24, 24])
+    .failOffsetY([-16, 16])
+    .onEnd(({ translationX }, isComplete) => {
+      if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
+        view.showDay(shiftDay(date, -Math.sign(translationX)));
+    });
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={styles.day}>
+        <NotReady state={day} />
+        {day.value ? (
+          <>
+            <UnreadableNotice count={day.value.unreadable.length} />
+            {shown === 'meals' ? (
+              <DayMeals date={date} day={day.value} />
+            ) : (
+              <NutrientList
+                isDay
+                title={t('nutrition.title')}
+                totals={totalsOf(day.value.entries)}
+              />
+            )}
+          </>
+        ) : null}
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -33,8 +33,19 @@ export function createView(): View {
   return {
     store,
     tick: () => store.setState(({ chosenDay }) => dated(chosenDay)),
-    showDay: (date) => store.setState({ ...dated(date), saved: null }),
-    showView: (diaryView) => store.setState({ diaryView, saved: null }),
+    // Trends always end today, so they and a chosen day exclude each other.
+    showDay: (date) =>
+      store.setState(({ diaryView }) => ({
+        ...dated(date),
+        diaryView: diaryView === 'trends' ? 'meals' : diaryView,
+        saved: null,
+      })),
+    showView: (diaryView) =>
+      store.setState(({ chosenDay }) => ({
+        chosenDay: diaryView === 'trends' ? null : chosenDay,
+        diaryView,
+        saved: null,
+      })),
     showSaved: (saved) => store.setState({ ...dated(saved.date), diaryView: 'meals', saved }),
   };
 }

@@ -68,7 +68,10 @@ export class App {
     await this.onDiary();
   }
 
-  onDiary = () => expect(this.card('Breakfast')).toBeVisible();
+  async onDiary() {
+    await expect(this.card('Breakfast')).toBeVisible();
+    await expect(this.page).toHaveURL(({ pathname }) => pathname === '/');
+  }
 
   async openFromProfile(row: string) {
     await this.tab('Profile');

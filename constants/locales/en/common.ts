@@ -73,6 +73,7 @@ export const common = {
     portions: '{{number}} × {{label}} ({{weight}})',
     unnamed: 'Carbohydrate only',
     unnamedLow: 'Fast-acting carbohydrate',
+    unweighed: '{{number}} × {{label}}',
   },
   undo: {
     action: 'Undo',

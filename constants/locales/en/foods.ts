@@ -33,6 +33,7 @@ export const foods = {
     edit: 'Edit this food',
     missing: 'This food no longer exists. Go back and choose another.',
     per100: 'Per 100 g',
+    perServing: 'Per serving',
     source: 'Source: {{name}}',
     star: 'Add to favourites',
     unstar: 'Remove from favourites',
