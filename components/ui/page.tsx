@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, type RefObject, useContext, useMemo, useRef } from 'react';
+import { type ReactNode, useContext, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -102,7 +102,6 @@ export function Page({
       ) : (
         <ScrollView
           contentContainerStyle={[styles.column, styles.content, !isPushed && styles.contentAtTop]}
-          innerViewRef={content as RefObject<View>}
           keyboardShouldPersistTaps="handled"
           ref={scroll}
           stickyHeaderIndices={sticky ? [1] : undefined}
@@ -113,7 +112,9 @@ export function Page({
             <View style={[styles.sticky, { backgroundColor: theme.page }]}>{sticky}</View>
           ) : null}
           <ScrollContext value={scrolling}>
-            <Stack>{children}</Stack>
+            <View collapsable={false} ref={content} style={styles.body}>
+              {children}
+            </View>
           </ScrollContext>
         </ScrollView>
       )}
@@ -143,6 +144,7 @@ export function Page({
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: GUTTER - GAP, paddingRight: GUTTER, paddingVertical: 4 },
+  body: { gap: GAP },
   column: {
     alignSelf: 'center',
     maxWidth: CONTENT_WIDTH,

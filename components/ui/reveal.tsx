@@ -28,7 +28,7 @@ export function Reveal({ children, cue }: { children: ReactNode; cue: object | n
       answered.current = cue;
       if (!page?.content.current) return;
       target.current?.measureLayout(page.content.current, (_left, top) => {
-        page.scroll.current?.scrollTo({ animated: false, y: Math.max(0, top - height * 0.55) });
+        page.scroll.current?.scrollTo({ animated: false, y: Math.max(0, top - height * 0.42) });
       });
     });
     return () => cancelAnimationFrame(frame);
