@@ -13,7 +13,8 @@ function element<Tag extends keyof HTMLElementTagNameMap>(
   return made;
 }
 
-function onPaper(html: string, paper: Paper): string {
+/** Adds the paper size and margins that a phone would. */
+export function onPaper(html: string, paper: Paper): string {
   const { width, height } = PAGE_SIZES[paper];
   return `${html}<style>
     @page { size: ${width}pt ${height}pt; margin: ${PAGE_MARGIN}pt }

@@ -9,8 +9,8 @@ import { chartSentence } from '@/services/report/wording';
 export const LOW_MARK = '▼';
 
 const WIDTH = 523;
-const HEIGHT = 112;
-const PLOT = { bottom: 98, left: 32, right: WIDTH - 12, top: 10 };
+const HEIGHT = 116;
+const PLOT = { bottom: 100, left: 32, right: WIDTH - 12, top: 12 };
 const MAX_DATE_LABELS = 11;
 
 /** Daily carbohydrate as an SVG in one grey, with a mark over each day that had a low. */
@@ -36,7 +36,7 @@ export function chartHtml(summary: Summary, target: CarbsTarget | null): Content
             d="M${x} ${PLOT.bottom}V${Math.min(y(day.carbs), PLOT.bottom - 1)}"
             stroke="#999" />`
         : '',
-      day?.lows.length ? html`<text x="${x}" y="${y(day.carbs) - 2}">${LOW_MARK}</text>` : '',
+      day?.lows.length ? html`<text x="${x}" y="${PLOT.top - 4}">${LOW_MARK}</text>` : '',
       index % labelEvery === 0
         ? html`<text x="${x}" y="${HEIGHT - 3}">${formatDate(date, 'short')}</text>`
         : '',

@@ -27,7 +27,7 @@ import {
   type Tile,
 } from '@/services/report/wording';
 
-const LISTED_LOWS = 9;
+const LISTED_LOWS = 10;
 
 export function personHtml({ logged, period }: Summary, profile: Profile, today: Day): Content {
   const about = t('report.about', {
@@ -80,7 +80,7 @@ function spreadHtml(
     from: formatNumber(min, decimals),
     to: formatNumber(max, decimals),
   });
-  return html`<b>${format(median)}</b> <small>(${range})</small>`;
+  return html`<b>${format(median)}</b> <small>${min < max ? `(${range})` : ''}</small>`;
 }
 
 export function slotsHtml({ slots }: Summary): Content {
@@ -95,7 +95,7 @@ export function slotsHtml({ slots }: Summary): Content {
       spreadHtml(suggested, spellUnits, 1),
       recorded
         ? html`${spreadHtml(recorded, spellUnits, 3)}
-            <small>${t('summary.days', { count: recorded.days })}</small>`
+            <small>${t('report.onDays', { count: recorded.days })}</small>`
         : NO_VALUE,
     ]);
   });
@@ -163,14 +163,16 @@ export function lowsHtml(summary: Summary): Content {
     .slice(-LISTED_LOWS)
     .map(
       ({ carbs, date, time }) =>
-        html`<li>${formatDate(date, 'weekday')} · ${formatTime(time)} · ${formatGrams(carbs)}</li>`,
+        html`<span
+          >${formatDate(date, 'weekday')} · ${formatTime(time)} · ${formatGrams(carbs)}</span
+        >`,
     );
+  const lead = t(lows.length > LISTED_LOWS ? 'report.latestLows' : 'report.allLows', {
+    total: LISTED_LOWS,
+  });
   return [
     heading,
-    html`<p class="ends">${quarters}</p>
-      <ul class="lows">
-        ${latest}
-      </ul>`,
-    lows.length > LISTED_LOWS ? noteHtml(t('report.latestLows', { count: LISTED_LOWS })) : '',
+    html`<p class="ends quarters">${quarters}</p>
+      <p class="lows"><b>${lead}</b> ${latest}</p>`,
   ];
 }

@@ -22,7 +22,8 @@ import {
   ratiosHtml,
   slotsHtml,
 } from '@/services/report/overview';
-import { STYLES } from '@/services/report/styles';
+import { stylesHtml } from '@/services/report/styles';
+import { periodText } from '@/services/report/wording';
 import type { StoredLog } from '@/services/storage/diary-reads';
 
 export type ReportInput = {
@@ -51,7 +52,11 @@ export async function buildReport(
     (day) => {
       const figures = figuresOf(day);
       const unreadableCount = log.unreadable.filter((row) => row.date === day.date).length;
-      return { figures, table: dayHtml(figures, { hasFoods, today, unreadableCount }) };
+      // The tag is lazy: `safe` writes the table out within this step.
+      return {
+        figures,
+        table: safe(html`${dayHtml(figures, { hasFoods, today, unreadableCount })}`),
+      };
     },
     onProgress,
   );
@@ -90,7 +95,7 @@ export async function buildReport(
       <head>
         <meta charset="utf-8" />
         <title>${name}</title>
-        ${safe(`<style>${STYLES}</style>`)}
+        ${stylesHtml([profile.name, periodText(period)].filter(Boolean).join(' · '))}
       </head>
       <body>
         ${firstPage}

@@ -1,5 +1,9 @@
+import { safe } from 'escape-html-template-tag';
+
+import type { Content } from '@/services/report/markup';
+
 // System fonts and greys only: a phone's print view loads no assets, and clinics print in black.
-export const STYLES = `
+const STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0 }
 body { color: #111; font: 9.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; overflow-wrap: break-word }
@@ -23,15 +27,29 @@ tbody tr { border-top: 0.5pt solid #bbb }
 .tiles, .day { table-layout: fixed }
 .tiles td { border: 0.5pt solid #bbb; padding: 3pt 6pt; text-align: left }
 .tiles b { display: block; font-size: 12pt }
-.lows { columns: 3; font-size: 8.5pt; list-style: none; margin-top: 3pt }
+.quarters { background: #ececec; font-size: 8.5pt; padding: 2pt 4pt }
+.lows { font-size: 8.5pt; margin-top: 3pt }
+.lows span { border-left: 0.5pt solid #777; display: inline-block; margin: 1pt 0; padding: 0 5pt }
+.lows b { margin-right: 3pt }
 svg { break-inside: avoid; display: block; font-size: 8px; width: 100% }
 .details { break-before: page }
 .day { margin-top: 9pt }
+.note + .day { break-inside: auto }
 .day thead th { border-top: 1pt solid; width: 13% }
 .day thead th:first-child { font-size: 10pt; width: 48% }
-.day time { display: inline-block; font-weight: 400; width: 46pt }
+.day time { display: inline-block; font-weight: 400; width: 52pt }
 .day .detail { border: 0; color: #333; font-size: 8pt }
 .detail td { padding-bottom: 1pt; padding-top: 0 }
-.detail td:first-child, .total td:first-child { padding-left: 50pt }
+.detail td:first-child, .total td:first-child { padding-left: 56pt }
 .day .sum { border-top-color: #111; font-weight: 700 }
 `;
+
+/** Each page carries `footer` and its number, where the print engine has margin boxes. */
+export function stylesHtml(footer: string): Content {
+  const escaped = [...footer].map((letter) => `\\${letter.codePointAt(0)?.toString(16)}`).join('');
+  return safe(`<style>${STYLES}
+@page { color: #444; font: 8pt Roboto, sans-serif;
+  @bottom-left { content: "${escaped}" }
+  @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap } }
+</style>`);
+}

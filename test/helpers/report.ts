@@ -1,11 +1,9 @@
 import '@/services/i18n';
 
 import { shiftDay } from '@/domain/dates';
-import { carbsOnlyServing } from '@/domain/entry';
 import { carbsAlone } from '@/domain/nutrients';
 import { bySlot } from '@/domain/slots';
-
-export const DAY = '2027-03-10';
+import { DAY, entryOf } from '@/test/helpers/entries';
 
 export const REGIONS = {
   GB: { locale: 'en-GB', country: 'GB', decimalMark: '.', is24Hour: true },
@@ -27,28 +25,16 @@ export const ADULT = {
 };
 export const CHILD = { ...ADULT, birthDate: '2022-09-01', heightCm: 104, weightKg: 17 };
 
-let lastId = 0;
-
-/** `grams` of a food with 60 g of carbohydrate per 100 g, at breakfast and 10 g per unit. */
-export const eaten = (grams, changes = {}) => ({
-  ...carbsOnlyServing('Bread', grams),
+const BREAD = {
   foodId: 'custom:bread',
+  foodNameSnapshot: 'Bread',
   nutrientsSnapshot: { ...carbsAlone(60), kcal: 300, protein: 10, fat: 2 },
-  id: `entry-${(lastId += 1)}`,
-  date: DAY,
-  slot: 'breakfast',
-  time: '08:00',
-  isLow: false,
-  ratioUsed: 10,
-  doseId: null,
-  confirmed: null,
-  createdAt: lastId,
-  updatedAt: lastId,
-  ...changes,
-});
+};
 
-export const low = (grams, time, date = DAY) =>
-  eaten(grams, { ...carbsOnlyServing('', grams), isLow: true, slot: 'snack', time, date });
+/** `grams` of a bread with 60 g of carbohydrate per 100 g. */
+export const eaten = (grams, changes = {}) => entryOf(grams, { ...BREAD, ...changes });
+
+export const low = (grams, time, date = DAY) => entryOf(grams, { isLow: true, time, date });
 
 export const taken = (units, carbs, changes = {}) => ({
   id: 'dose',
