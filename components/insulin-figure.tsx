@@ -56,7 +56,9 @@ export function InsulinFigure({
     'aria-label': [t('dose.spoken', { label, units: spoken, reminder }), note].join(' ').trim(),
     style: [
       styles.frame,
-      weight === 'lead' && [styles.lead, { backgroundColor: theme.insulinWash }],
+      weight === 'lead'
+        ? { backgroundColor: theme.insulinWash, borderColor: theme.insulinWash }
+        : { borderColor: theme.track },
     ],
     testID: `insulin-${weight}`,
   };
@@ -110,6 +112,5 @@ export function InsulinFigure({
 
 const styles = StyleSheet.create({
   end: { justifyContent: 'flex-end', marginLeft: 'auto' },
-  frame: { borderRadius: RADIUS, paddingHorizontal: GAP, paddingVertical: 2 },
-  lead: { paddingVertical: 8 },
+  frame: { borderRadius: RADIUS, borderWidth: 1, paddingHorizontal: GAP - 1, paddingVertical: 6 },
 });

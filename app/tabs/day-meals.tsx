@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { Reveal } from '@/components/ui/reveal';
+import { Reveal } from '@/components/ui/page-scroll';
 import { Heading, Text } from '@/components/ui/text';
 import { LOW_ICON } from '@/constants/slot-icons';
 import { type Day, dayOf } from '@/domain/dates';

@@ -33,6 +33,7 @@ import {
   useToday,
   useView,
 } from '@/hooks/use-stores';
+import { formatDate } from '@/services/format';
 
 const VIEWS = ['meals', 'nutrition', 'trends'] as const;
 const SWIPE_DISTANCE = 60;
@@ -67,8 +68,8 @@ export default function DiaryScreen(): ReactNode {
         />
       }
       kind="tab"
-      sticky={<DateBar date={date} onChange={view.showDay} today={today} />}
-      title={t('tabs.Diary')}>
+      title={date === today ? t('tabs.Diary') : formatDate(date, 'short')}>
+      <DateBar date={date} onChange={view.showDay} today={today} />
       <ViewSwitch
         label={t('diary.view')}
         labelOf={(name) => t(`diary.views.${name}`)}

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { NumberField } from '@/components/ui/field';
 import { Stack } from '@/components/ui/layout';
 import { SaveFailure } from '@/components/ui/notice';
-import { Reveal } from '@/components/ui/reveal';
+import { Reveal } from '@/components/ui/page-scroll';
 import { Sheet } from '@/components/ui/sheet';
 import { SubmitButton } from '@/components/ui/submit-button';
 import type { Day } from '@/domain/dates';

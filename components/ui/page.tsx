@@ -1,18 +1,19 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useMemo, useRef } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Row, Stack } from '@/components/ui/layout';
-import { ScrollContext } from '@/components/ui/reveal';
+import { PageScroll } from '@/components/ui/page-scroll';
 import { Heading, Text } from '@/components/ui/text';
 import { CONTENT_WIDTH, GAP, GUTTER } from '@/constants/layout';
 import { useIsKeyboardOpen } from '@/hooks/use-keyboard';
 import { useTheme } from '@/hooks/use-theme';
 
 const LONG_TITLE = 20;
+const ROOM_FOR_HEADING = 320;
 
 /** The frame of every screen: clear of the system bars and the keyboard, and scrolling. */
 export function Page({
@@ -22,7 +23,6 @@ export function Page({
   corner,
   isList,
   kind = 'pushed',
-  sticky,
   subtitle,
   summary,
   title,
@@ -36,10 +36,8 @@ export function Page({
   corner?: ReactNode;
   /** The children do their own scrolling. */
   isList?: boolean;
-  /** Only a pushed page has a back link. A tab leaves the foot of the screen to the tab bar. */
+  /** Only a pushed page has a back link. A tab pins its title, and leaves room for the tab bar. */
   kind?: 'pushed' | 'tab' | 'alone';
-  /** Follows the title, and stays in sight while the rest scrolls. */
-  sticky?: ReactNode;
   subtitle?: string;
   /** Pinned above `action`, and scrolling if it runs out of room. */
   summary?: ReactNode;
@@ -49,13 +47,11 @@ export function Page({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
-  const content = useRef<View>(null);
-  const scroll = useRef<ScrollView>(null);
-  const scrolling = useMemo(() => ({ content, scroll }), []);
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const [listHeight, setListHeight] = useState(0);
   const isPushed = kind === 'pushed';
   // Above a keyboard there is room for search results or for the foot, but not for both.
-  const isSearching = useIsKeyboardOpen() && isList;
-  const hasFoot = Boolean(action || summary) && !isSearching;
+  const hasFoot = Boolean(action || summary) && !(isKeyboardOpen && isList);
 
   const heading = (
     <Stack gap={2}>
@@ -94,29 +90,19 @@ export function Page({
           {corner}
         </Row>
       ) : null}
+      {kind === 'tab' ? <View style={[styles.column, styles.tabHeading]}>{heading}</View> : null}
       {isList ? (
-        <Stack style={[styles.fill, styles.column]}>
-          {heading}
+        <Stack
+          onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+          style={[styles.fill, styles.column]}>
+          {listHeight > 0 && listHeight < ROOM_FOR_HEADING ? null : heading}
           {children}
         </Stack>
       ) : (
-        <ScrollView
-          contentContainerStyle={[styles.column, styles.content, !isPushed && styles.contentAtTop]}
-          keyboardShouldPersistTaps="handled"
-          ref={scroll}
-          stickyHeaderIndices={sticky ? [1] : undefined}
-          style={styles.fill}
-          tabIndex={0}>
-          {heading}
-          {sticky ? (
-            <View style={[styles.sticky, { backgroundColor: theme.page }]}>{sticky}</View>
-          ) : null}
-          <ScrollContext value={scrolling}>
-            <View collapsable={false} ref={content} style={styles.body}>
-              {children}
-            </View>
-          </ScrollContext>
-        </ScrollView>
+        <PageScroll style={[styles.column, kind === 'alone' && styles.contentAtTop]}>
+          {kind === 'tab' ? null : heading}
+          {children}
+        </PageScroll>
       )}
       {banner}
       {hasFoot ? (
@@ -125,7 +111,7 @@ export function Page({
             <ScrollView
               contentContainerStyle={[styles.column, styles.footPart]}
               keyboardShouldPersistTaps="handled"
-              style={styles.summary}
+              style={[styles.summary, isKeyboardOpen && styles.summaryOverKeyboard]}
               tabIndex={0}>
               {summary}
             </ScrollView>
@@ -144,18 +130,17 @@ export function Page({
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: GUTTER - GAP, paddingRight: GUTTER, paddingVertical: 4 },
-  body: { gap: GAP },
   column: {
     alignSelf: 'center',
     maxWidth: CONTENT_WIDTH,
     paddingHorizontal: GUTTER,
     width: '100%',
   },
-  content: { gap: GAP, paddingBottom: GUTTER },
   contentAtTop: { paddingTop: GAP },
   fill: { flex: 1 },
-  foot: { borderTopWidth: 1, gap: 8, maxHeight: '60%', paddingVertical: 10 },
+  foot: { borderTopWidth: 1, gap: 8, maxHeight: '50%', paddingVertical: 10 },
   footPart: { gap: 8 },
-  sticky: { marginVertical: -6, paddingVertical: 6 },
   summary: { flexGrow: 0 },
+  summaryOverKeyboard: { maxHeight: 104 },
+  tabHeading: { justifyContent: 'center', minHeight: 60, paddingVertical: 8 },
 });
