@@ -1,4 +1,5 @@
 import type { Sql } from '@/services/ports/storage';
+import { createQueue, type Queue } from '@/services/queue';
 import { MIGRATIONS } from '@/services/storage/migrations';
 import { StorageError } from '@/services/storage/storage-error';
 
@@ -13,13 +14,25 @@ export type Database = {
   transact: <T>(job: Job<T>) => Promise<T>;
 };
 
+// After a full disk SQLite has already rolled back. The savepoint makes this valid either way.
+const ROLL_BACK = 'SAVEPOINT any; ROLLBACK';
+
+const queues = new WeakMap<Sql, Queue>();
+
+/** Opening a connection again is safe: all its jobs share one queue. */
 export async function openDatabase(sql: Sql): Promise<Database> {
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = queues.get(sql) ?? createQueue();
+  queues.set(sql, inTurn);
+  // While this is set the connection may hold writes that were given up, which no job may see.
+  let mayBeUnfinished = true;
+
+  async function settle(): Promise<void> {
+    if (mayBeUnfinished) await sql.execAsync(ROLL_BACK);
+    mayBeUnfinished = false;
+  }
 
   function run<T>(job: Job<T>): Promise<T> {
-    const result = queue.then(() => job(sql));
-    queue = result.catch(() => undefined);
-    return result;
+    return inTurn(() => settle().then(() => job(sql)));
   }
 
   function transact<T>(job: Job<T>): Promise<T> {
@@ -30,17 +43,18 @@ export async function openDatabase(sql: Sql): Promise<Database> {
         await sql.execAsync('COMMIT');
         return result;
       } catch (error) {
-        // After a full disk SQLite has already rolled back, and asking again is an error.
-        await sql.execAsync('ROLLBACK').catch(() => undefined);
+        mayBeUnfinished = true;
+        await settle().catch(() => undefined);
         throw error;
       }
     });
   }
 
-  const [{ user_version: version }] = await sql.getAllAsync<{ user_version: number }>(
-    'PRAGMA user_version',
-    [],
-  );
+  const [{ user_version: version }] = await run(async () => {
+    // What is deleted is overwritten with zeros, and not left in the file's free pages.
+    await sql.execAsync('PRAGMA secure_delete = ON');
+    return sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  });
   if (version > MIGRATIONS.length) throw new StorageError('newer');
   if (version < MIGRATIONS.length) {
     await transact(() =>

@@ -12,12 +12,14 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX entriesByFood ON entries (foodId, isLow, createdAt);
   CREATE INDEX entriesByDose ON entries (doseId) WHERE doseId IS NOT NULL;
   CREATE INDEX confirmedByDate ON entries (date) WHERE confirmed IS NOT NULL;
+  CREATE INDEX undatedEntries ON entries (date) WHERE date IS NOT date(date || ' 00:00', '+0 days');
 
   CREATE TABLE doses (
     id TEXT PRIMARY KEY NOT NULL, date TEXT NOT NULL, slot TEXT NOT NULL, time TEXT NOT NULL,
     units REAL NOT NULL, carbs REAL NOT NULL, createdAt REAL NOT NULL
   );
   CREATE INDEX dosesByDate ON doses (date);
+  CREATE INDEX undatedDoses ON doses (date) WHERE date IS NOT date(date || ' 00:00', '+0 days');
 
   CREATE TABLE ratioChanges (id INTEGER PRIMARY KEY, date TEXT NOT NULL, ratios TEXT NOT NULL);
   CREATE TABLE favourites (id TEXT PRIMARY KEY NOT NULL, addedAt REAL NOT NULL);
@@ -31,6 +33,12 @@ export const MIGRATIONS: readonly string[] = [
     usLabelCarbs REAL, definition TEXT NOT NULL, createdAt REAL NOT NULL
   );
   CREATE TABLE pendingSettings (key TEXT PRIMARY KEY NOT NULL, text TEXT);
+  CREATE TABLE setAside (id TEXT PRIMARY KEY NOT NULL, origin TEXT NOT NULL, text TEXT NOT NULL);
+
+  -- The diary that the last restore replaced, as the text of a backup in several parts.
+  CREATE TABLE replacedDiary (
+    part INTEGER PRIMARY KEY, replacedAt REAL NOT NULL, cause TEXT NOT NULL, text TEXT NOT NULL
+  );
 
   -- Derived from entries, so that Recent costs the same however long the diary is.
   CREATE TABLE foodUse (foodId TEXT PRIMARY KEY NOT NULL, uses INTEGER NOT NULL, lastAt REAL);
@@ -41,8 +49,9 @@ export const MIGRATIONS: readonly string[] = [
     ON CONFLICT (foodId) DO UPDATE SET uses = uses + 1, lastAt = max(lastAt, excluded.lastAt);
   END;
   CREATE TRIGGER uncountUse AFTER DELETE ON entries WHEN old.foodId IS NOT NULL BEGIN
-    UPDATE foodUse
-    SET uses = uses - 1, lastAt = (SELECT max(createdAt) FROM entries WHERE foodId = old.foodId)
+    -- Naming both values of isLow lets the index give the latest use without a scan.
+    UPDATE foodUse SET uses = uses - 1, lastAt = coalesce(
+      (SELECT max(createdAt) FROM entries WHERE foodId = old.foodId AND isLow IN (0, 1)), 0)
     WHERE foodId = old.foodId;
     DELETE FROM foodUse WHERE foodId = old.foodId AND uses = 0;
   END;

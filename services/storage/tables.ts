@@ -25,3 +25,8 @@ export const favouriteTable = defineTable(
   'favourites',
   z.object({ id: z.string(), addedAt: z.number() }),
 );
+/** Unreadable records that could not stay in their place. `origin` names that place. */
+export const setAsideTable = defineTable(
+  'setAside',
+  z.object({ id: z.string(), origin: z.string(), text: z.string() }),
+);

@@ -2,19 +2,24 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Day } from '@/domain/dates';
 import type { RatioChange } from '@/domain/ratios';
-import type { KeyValue } from '@/services/ports/storage';
+import type { KeyValue, Sql } from '@/services/ports/storage';
 import type { Database, Job } from '@/services/storage/database';
 import { readDay, type StoredLog } from '@/services/storage/diary-reads';
-import { readRatioHistory } from '@/services/storage/ratio-history';
+import { readRatioRows, unreadableStepsOn } from '@/services/storage/ratio-history';
 import {
   flushSettings,
   readSettings,
+  setSettingsAside,
   type Settings,
   stageSettings,
+  type UnreadableSetting,
 } from '@/services/storage/settings';
+import type { Rows } from '@/services/storage/table';
 
 export type DataState = {
   settings: Settings;
+  /** No screen that could overwrite these is shown until they have been set aside. */
+  unreadableSettings: UnreadableSetting[];
   history: RatioChange[];
   /** Only the days that a screen is showing. */
   days: Partial<Record<Day, StoredLog | 'failed'>>;
@@ -32,6 +37,7 @@ export type Data = {
   commit: <T>(job: Job<T>, settings?: Partial<Settings>) => Promise<T>;
   /** For settings that no entry depends on. */
   saveSettings: (settings: Partial<Settings>) => Promise<void>;
+  setAsideUnreadable: () => Promise<void>;
   offerUndo: (message: string, revert: Job<void>) => void;
   dismissUndo: () => void;
   /** Keeps a day loaded and current until the returned function is called. */
@@ -39,15 +45,22 @@ export type Data = {
   loadDay: (date: Day) => Promise<void>;
 };
 
+/** A day also reports any unreadable ratio that may be its own. */
+async function readShownDay(sql: Sql, date: Day, steps: Rows<RatioChange>): Promise<StoredLog> {
+  const day = await readDay(sql, date);
+  return { ...day, unreadable: [...day.unreadable, ...unreadableStepsOn(steps, date)] };
+}
+
 export async function loadData(database: Database, keyValue: KeyValue): Promise<Data> {
   const flush = (): Promise<void> => database.run((sql) => flushSettings(sql, keyValue));
-  const settings = await database.run((sql) => readSettings(sql, keyValue));
-  const history = await database.run(readRatioHistory);
+  const { settings, unreadable } = await database.run((sql) => readSettings(sql, keyValue));
+  let steps = await database.run(readRatioRows);
   await flush();
 
   const store = createStore<DataState>(() => ({
     settings,
-    history,
+    unreadableSettings: unreadable,
+    history: steps.items,
     days: {},
     revision: 0,
     undo: null,
@@ -60,7 +73,9 @@ export async function loadData(database: Database, keyValue: KeyValue): Promise<
   }
 
   async function loadDay(date: Day): Promise<void> {
-    const day = await database.run((sql) => readDay(sql, date)).catch(() => 'failed' as const);
+    const day = await database
+      .run((sql) => readShownDay(sql, date, steps))
+      .catch(() => 'failed' as const);
     store.setState({ days: watchedDays({ [date]: day }) });
   }
 
@@ -69,13 +84,15 @@ export async function loadData(database: Database, keyValue: KeyValue): Promise<
     const done = await database.transact(async (sql) => {
       const result = await job(sql);
       if (changes) await stageSettings(sql, changes);
+      const fresh = await readRatioRows(sql);
       const days: DataState['days'] = {};
-      for (const date of new Set(watched)) days[date] = await readDay(sql, date);
-      return { result, days, history: await readRatioHistory(sql) };
+      for (const date of new Set(watched)) days[date] = await readShownDay(sql, date, fresh);
+      return { result, days, steps: fresh };
     });
+    steps = done.steps;
     store.setState((state) => ({
       settings: changes ? { ...state.settings, ...changes } : state.settings,
-      history: done.history,
+      history: steps.items,
       days: watchedDays(done.days),
       revision: state.revision + 1,
       undo: null,
@@ -92,6 +109,11 @@ export async function loadData(database: Database, keyValue: KeyValue): Promise<
     async saveSettings(changes) {
       await database.transact((sql) => stageSettings(sql, changes));
       store.setState((state) => ({ settings: { ...state.settings, ...changes } }));
+      await flush();
+    },
+    async setAsideUnreadable() {
+      await database.transact((sql) => setSettingsAside(sql, store.getState().unreadableSettings));
+      store.setState({ unreadableSettings: [] });
       await flush();
     },
     offerUndo(message, revert) {
