@@ -9,6 +9,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from '@/app/data/crash-boundary';
 import { Session } from '@/app/session';
 import { Startup } from '@/app/startup';
 import { ICON_FONT } from '@/components/ui/icon';
@@ -41,8 +42,10 @@ export function Root({ children, ports }: { children?: ReactNode; ports: Ports }
           <ThemeContext value={palette}>
             <StatusBar style="auto" />
             <Startup canDraw={hasFonts || fontError !== null}>
-              <Session />
-              {children}
+              <CrashBoundary>
+                <Session />
+                {children}
+              </CrashBoundary>
             </Startup>
           </ThemeContext>
         </PortsContext>

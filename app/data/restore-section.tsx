@@ -1,0 +1,102 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionProgress, useLongAction } from '@/app/data/long-action';
+import { RestoreSheet } from '@/app/data/restore-sheet';
+import { TopicCard } from '@/app/data/topic-card';
+import { momentText } from '@/app/data/wording';
+import { Button, type ButtonKind } from '@/components/ui/button';
+import { LinkRow } from '@/components/ui/link-row';
+import { NotReady } from '@/components/ui/not-ready';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { usePorts } from '@/hooks/use-ports';
+import { useStored } from '@/hooks/use-stored';
+import { useStores } from '@/hooks/use-stores';
+import { planFromFile, planUndo } from '@/services/backup';
+import { BackupError } from '@/services/backup/check-backup';
+import { MAX_MEGABYTES, type Progress } from '@/services/backup/format';
+import { readReplacement } from '@/services/backup/replace-diary';
+import type { RestorePlan } from '@/services/backup/restore-plan';
+
+type Stage =
+  | { name: 'idle' }
+  | { name: 'refused'; error: BackupError }
+  | { name: 'review'; plan: RestorePlan; source: 'file' | 'kept' }
+  | { name: 'done'; cause: RestorePlan['cause'] };
+
+/** Restores from a file, or goes back to the diary that the last restore replaced. */
+export function RestoreSection({ buttonKind }: { buttonKind?: ButtonKind }): ReactNode {
+  const { t } = useTranslation();
+  const { documents } = usePorts();
+  const { data } = useStores();
+  const kept = useStored(readReplacement);
+  const action = useLongAction();
+  const [stage, setStage] = useState<Stage>({ name: 'idle' });
+
+  async function review(source: 'file' | 'kept', onProgress: Progress): Promise<void> {
+    const file = source === 'file' ? await documents.pickFile() : undefined;
+    if (file === null) return;
+    setStage({ name: 'idle' });
+    onProgress(0);
+    try {
+      const plan = await (file ? planFromFile(data, file, onProgress) : planUndo(data, onProgress));
+      setStage({ name: 'review', plan, source });
+    } catch (error) {
+      if (!(error instanceof BackupError)) throw error;
+      setStage({ name: 'refused', error });
+    }
+  }
+
+  return (
+    <>
+      <TopicCard icon="settings-backup-restore" title={t('restore.title')}>
+        <Text>{t('restore.text')}</Text>
+        <Button
+          isBusy={action.isBusy}
+          kind={buttonKind}
+          label={t('restore.choose')}
+          onPress={() => action.run((onProgress) => review('file', onProgress))}
+        />
+        <ActionProgress label={t('restore.checking')} percent={action.percent} />
+        {action.hasFailed ? <Notice text={t('common.readFailed')} tone="danger" /> : null}
+        {stage.name === 'refused' ? (
+          <Notice
+            text={t(`restore.problems.${stage.error.reason}`, {
+              limit: MAX_MEGABYTES,
+              place: stage.error.place,
+            })}
+            title={t('restore.refused')}
+            tone="danger"
+          />
+        ) : null}
+        {stage.name === 'done' ? (
+          <Notice
+            text={t('restore.doneText')}
+            title={t(`restore.done.${stage.cause}`)}
+            tone="success"
+          />
+        ) : null}
+      </TopicCard>
+      {kept.status === 'failed' ? <NotReady state={kept} /> : null}
+      {kept.value ? (
+        <LinkRow
+          detail={t(`restore.back.${kept.value.cause}.detail`, {
+            date: momentText(kept.value.replacedAt),
+          })}
+          icon={kept.value.cause === 'undo' ? 'redo' : 'undo'}
+          label={t(`restore.back.${kept.value.cause}.label`)}
+          onPress={() => action.run((onProgress) => review('kept', onProgress))}
+        />
+      ) : null}
+      {stage.name === 'review' ? (
+        <RestoreSheet
+          isDroppingKept={stage.source === 'file' && kept.value !== null}
+          onClose={() => setStage({ name: 'idle' })}
+          onDone={() => setStage({ name: 'done', cause: stage.plan.cause })}
+          plan={stage.plan}
+        />
+      ) : null}
+    </>
+  );
+}
