@@ -26,7 +26,9 @@ setRegion({
   country: regionCode,
   // Fields accept only these two marks, so no other may be prefilled.
   decimalMark: decimalSeparator === ',' ? ',' : '.',
-  is24Hour: getCalendars()[0].uses24hourClock ?? true,
+  is24Hour:
+    getCalendars()[0].uses24hourClock ??
+    !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
 });
 
 /** The whole app. `children` render beside the screens once the diary is open. */

@@ -30,7 +30,6 @@ export function AmountFields({
   const { portionId, quantity } = form.values;
   const isByPortion = portionId !== null;
   const canWeigh = !isPortionsOnly({ portions });
-  const weight = canWeigh && form.parsed ? `= ${formatGrams(form.parsed.grams)}` : undefined;
   const labels = new Map(
     portions.map(({ grams, id, label }) => [id, `${label} · ${formatGrams(grams, 3)}`]),
   );
@@ -57,11 +56,16 @@ export function AmountFields({
       <Stepper
         {...form.text('quantity', { isEager: true })}
         error={form.problemAt('quantity')}
+        hint={
+          isByPortion && canWeigh && form.parsed
+            ? t('amount.weighs', { grams: formatGrams(form.parsed.grams) })
+            : undefined
+        }
         label={isByPortion ? t('amount.count') : (gramsLabel ?? t('amount.grams'))}
         onStep={(direction) =>
           form.set('quantity', fieldText(stepped(quantity, isByPortion, direction)))
         }
-        unit={isByPortion ? weight : t('units.g')}
+        unit={isByPortion ? undefined : t('units.g')}
       />
       {isByPortion && canWeigh ? (
         <Pills

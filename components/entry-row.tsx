@@ -21,7 +21,7 @@ export function EntryRow({
   const style = [styles.row, { backgroundColor: useTheme().well }];
   const content = (
     <>
-      <Stack gap={2} isGrowing>
+      <Stack gap={2} style={styles.food}>
         <Text colour="heading" variant="label">
           {servingName(serving)}
         </Text>
@@ -46,11 +46,14 @@ export function EntryRow({
 }
 
 const styles = StyleSheet.create({
+  food: { flexBasis: 130, flexGrow: 1, flexShrink: 1 },
   row: {
     alignItems: 'center',
     borderRadius: RADIUS,
+    columnGap: GAP,
     flexDirection: 'row',
-    gap: GAP,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     paddingHorizontal: GAP,
     paddingVertical: 8,
   },

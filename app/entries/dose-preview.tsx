@@ -17,6 +17,7 @@ import { useHeld } from '@/hooks/use-held';
 import { useDay } from '@/hooks/use-stored';
 import { useData, useNow } from '@/hooks/use-stores';
 import { dayName, formatNutrient, formatUnits, NO_VALUE } from '@/services/format';
+import { unreadableIn } from '@/services/storage/diary-reads';
 import { TICK_MS } from '@/services/stores/view';
 
 const NOTHING: Log = { entries: [], doses: [] };
@@ -24,7 +25,7 @@ const NOTHING: Log = { entries: [], doses: [] };
 /** What the Diary will show once `drafts` are saved. Without drafts it shows dashes. */
 export function DosePreview({
   drafts,
-  logging: { date, isSaving },
+  logging: { date, isSaving, slot },
   source = NOTHING,
 }: {
   drafts: EntryDraft[];
@@ -44,6 +45,7 @@ export function DosePreview({
     newId: (index) => `draft${index}`,
   });
   const forecasts = day.value ? forecastOf(dayAfter(day.value, source, saved), saved, now) : [];
+  const unreadable = day.value ? unreadableIn(day.value, slot) : 0;
   const { carbs, kcal } = totalsOf(drafts);
   const carbsText = t('amounts.carbs', { value: formatNutrient('carbs', carbs.amount) });
   const text =
@@ -56,17 +58,11 @@ export function DosePreview({
           {t('entry.otherDay', { day: dayName(date, dayOf(now)) })}
         </Text>
       )}
-      <Row isSpread testID="preview">
-        <Text variant="label">{t('dose.thisAmount', { count: Math.max(drafts.length, 1) })}</Text>
-        <Text colour="heading" variant="label">
-          {drafts.length > 0 ? text : NO_VALUE}
-        </Text>
-      </Row>
-      <UnreadableNotice count={day.value?.unreadable.length ?? 0} />
+      <UnreadableNotice count={unreadable} />
       {forecasts.map(({ isAlone, isLatest, own, sitting }) => (
         <SittingDose
           date={date}
-          isLatest={isLatest}
+          isLatest={isLatest && unreadable === 0}
           key={sitting.key}
           note={isAlone ? undefined : t('dose.adds', { units: formatUnits(own.share) })}
           now={now}
@@ -77,6 +73,12 @@ export function DosePreview({
       {forecasts.length === 0 && !drafts.at(0)?.isLow ? (
         <InsulinFigure carbs={null} label={t('dose.meal')} units={null} weight="lead" />
       ) : null}
+      <Row isSpread testID="preview">
+        <Text variant="label">{t('dose.thisAmount', { count: Math.max(drafts.length, 1) })}</Text>
+        <Text colour="heading" variant="label">
+          {drafts.length > 0 ? text : NO_VALUE}
+        </Text>
+      </Row>
     </>
   );
 }

@@ -78,9 +78,9 @@ export default function AddFoodScreen({
       summary={
         hasTicks ? (
           <>
+            <DosePreview drafts={drafts} logging={logging} />
             <PlateContents />
             {logging.date === today ? null : <TimeField placing={logging} />}
-            <DosePreview drafts={drafts} logging={logging} />
           </>
         ) : null
       }

@@ -21,7 +21,7 @@ import { SLOTS } from '@/domain/slots';
 import { totalsOf } from '@/domain/totals';
 import { useNow, useSavedAmong, useSetUp } from '@/hooks/use-stores';
 import { formatGrams } from '@/services/format';
-import type { StoredLog } from '@/services/storage/diary-reads';
+import { type StoredLog, unreadableIn } from '@/services/storage/diary-reads';
 
 export function DayMeals({ date, day }: { date: Day; day: StoredLog }): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function DayMeals({ date, day }: { date: Day; day: StoredLog }): ReactNod
           latest={latest}
           sittings={sittings.filter((sitting) => sitting.slot === slot)}
           slot={slot}
-          unreadableCount={day.unreadable.filter((row) => row.slot === slot).length}
+          unreadableCount={unreadableIn(day, slot)}
         />
       ))}
       {lows.length > 0 ? <LowsCard lows={lows} /> : null}

@@ -1,13 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Input, type InputProps, Labelled, type LabelProps } from '@/components/ui/field';
+import {
+  Input,
+  type InputProps,
+  Labelled,
+  type LabelProps,
+  NumberField,
+} from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/tap';
 import { RADIUS } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
+
+const LEAST_WIDTH = 200;
 
 export function Stepper({
   hint,
@@ -15,7 +23,10 @@ export function Stepper({
   ...input
 }: InputProps & LabelProps & { onStep: (direction: 1 | -1) => void }): ReactNode {
   const { t } = useTranslation();
+  // With large text the buttons would leave too little room to read the number.
+  const { fontScale, width } = useWindowDimensions();
   const step = [styles.step, { backgroundColor: useTheme().accentWash }];
+  if (width / fontScale < LEAST_WIDTH) return <NumberField hint={hint} {...input} />;
   return (
     <Labelled error={input.error} hint={hint} label={input.label}>
       <Row gap={8}>

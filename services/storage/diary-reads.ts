@@ -1,7 +1,7 @@
 import { type Day, type Period, shiftDay } from '@/domain/dates';
 import type { Entry, Log } from '@/domain/entry';
 import { groupByTime } from '@/domain/sittings';
-import type { Slot } from '@/domain/slots';
+import { type Slot, slotSchema } from '@/domain/slots';
 import { CONFIRMED_DAYS } from '@/domain/thresholds';
 import type { Sql, SqlValue } from '@/services/ports/storage';
 import type { Row } from '@/services/storage/table';
@@ -11,6 +11,12 @@ import { doseTable, entryTable } from '@/services/storage/tables';
 export type StoredLog = Log & { unreadable: Row[] };
 
 const REPEAT_DAYS = 90;
+
+/** How many unreadable rows may belong to a slot. One that names no slot may belong to any. */
+export function unreadableIn(log: StoredLog, slot: Slot): number {
+  return log.unreadable.filter((row) => (slotSchema.safeParse(row.slot).data ?? slot) === slot)
+    .length;
+}
 
 async function readLog(sql: Sql, clause: string, params: SqlValue[]): Promise<StoredLog> {
   const entries = await entryTable.select(sql, clause, params);

@@ -9,7 +9,7 @@ export const common = {
     close: 'Close',
     delete: 'Delete',
     discard: 'Discard',
-    discardText: 'What you typed here has not been saved.',
+    discardText: 'What you entered here has not been saved.',
     discardTitle: 'Discard your changes?',
     keepEditing: 'Keep editing',
     less: 'Less',

@@ -45,6 +45,7 @@ export const foods = {
     mode: 'Measure by',
     modes: { grams: 'Grams', portions: 'Portions' },
     portion: 'Portion',
+    weighs: 'That is {{grams}}.',
   },
   origins: {
     fndds: {
