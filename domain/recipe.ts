@@ -25,8 +25,8 @@ export function rawGrams(ingredients: readonly Serving[]): Fraction {
   return exactSum(ingredients.map(({ grams }) => exact(grams)));
 }
 
-export function lackingIn(ingredients: readonly Serving[], key: NutrientKey): Serving[] {
-  return ingredients.filter(({ nutrientsSnapshot }) => nutrientsSnapshot[key] === null);
+export function isLacking(ingredients: readonly Serving[], key: NutrientKey): boolean {
+  return ingredients.some(({ nutrientsSnapshot }) => nutrientsSnapshot[key] === null);
 }
 
 function dishGrams({ cookedGrams, ingredients }: Recipe): Fraction {
@@ -45,7 +45,7 @@ export function recipeNutrients(recipe: Recipe): Nutrients {
   const per100 = (key: NutrientKey): number =>
     knownAmount(recipe, key).mul(100).div(weight).valueOf();
   return {
-    ...byNutrient((key) => (lackingIn(recipe.ingredients, key).length > 0 ? null : per100(key))),
+    ...byNutrient((key) => (isLacking(recipe.ingredients, key) ? null : per100(key))),
     carbs: per100('carbs'),
   };
 }
