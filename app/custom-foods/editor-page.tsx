@@ -24,7 +24,7 @@ export type EditorProps = { food: CustomFood | null; params: NonNullable<Routes[
 export function useSaveFood({ food, params }: EditorProps): (draft: FoodDraft) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const { pantry, plate } = useStores();
+  const { data, pantry, plate } = useStores();
   const isSaved = useRef(false);
 
   return async (draft) => {
@@ -40,6 +40,9 @@ export function useSaveFood({ food, params }: EditorProps): (draft: FoodDraft) =
       const serving = { ...snapshotOf(saved), ...usualAmount(saved, ticked.servings[0]) };
       plate.put({ id: saved.id, name: fullName(saved), servings: [serving] });
     }
+
+    // Reads run in order, so after this one no screen underneath still offers the old figures.
+    await data.read(async () => undefined);
 
     const { date, slot } = params;
     if (slot) navigation.replace('FoodCard', { foodId: saved.id, slot, ...(date && { date }) });
