@@ -64,6 +64,7 @@ function Fields({ form }: { form: Form<CarbsOnlyInput, Serving> }): ReactNode {
             autoFocus
             hint={t('carbsOnly.carbsHint')}
             label={t('nutrients.carbs')}
+            selectTextOnFocus={false}
             unit={t('units.g')}
           />
         )}

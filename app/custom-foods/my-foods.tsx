@@ -1,12 +1,13 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { UndoBar } from '@/app/entries/undo-bar';
 import type { ScreenProps } from '@/app/routes';
 import { FoodFinder } from '@/components/food-finder';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Columns } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import type { CustomFood } from '@/domain/custom-food';
@@ -39,19 +40,20 @@ export default function MyFoodsScreen({ navigation }: ScreenProps<'MyFoods'>): R
   return (
     <Page
       action={
-        <Columns>
+        <Row gap={8} isWrapping>
           {WAYS_TO_CREATE.map(({ icon, kind, route, text }) => (
-            <Button
-              icon={isPremium ? icon : 'lock-outline'}
-              isCompact
-              key={route}
-              kind={kind}
-              label={t(text)}
-              onPress={() => navigation.navigate(route)}
-              spokenLabel={isPremium ? undefined : t('common.locked', { label: t(text) })}
-            />
+            <View key={route} style={styles.way}>
+              <Button
+                icon={isPremium ? icon : 'lock-outline'}
+                isCompact
+                kind={kind}
+                label={t(text)}
+                onPress={() => navigation.navigate(route)}
+                spokenLabel={isPremium ? undefined : t('common.locked', { label: t(text) })}
+              />
+            </View>
           ))}
-        </Columns>
+        </Row>
       }
       banner={<UndoBar />}
       isList={count !== 0}
@@ -78,3 +80,7 @@ export default function MyFoodsScreen({ navigation }: ScreenProps<'MyFoods'>): R
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  way: { flexGrow: 1, maxWidth: '100%' },
+});

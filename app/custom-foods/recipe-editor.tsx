@@ -10,7 +10,7 @@ import { Card, Well } from '@/components/ui/card';
 import { NumberField, Problem, TextField } from '@/components/ui/field';
 import { Row, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { Reveal } from '@/components/ui/reveal';
+import { Reveal } from '@/components/ui/page-scroll';
 import { Text } from '@/components/ui/text';
 import { TitledCard } from '@/components/ui/titled-card';
 import { portionsFor } from '@/domain/amount-input';

@@ -27,7 +27,7 @@ export const customFoods = {
     subtraction: '{{total}} total − {{fibre}} fibre',
   },
   carbsOnly: {
-    title: 'Carbohydrate only',
+    title: 'Carbs only',
     carbsHint: 'The carbohydrate in all of it, not the weight of the food.',
     eaten: { grams: 'Weight eaten', servings: 'Servings eaten' },
     measures: { grams: 'Grams', servings: 'Servings' },
@@ -60,7 +60,7 @@ export const customFoods = {
   portions: {
     title: 'Portions',
     add: 'Add a portion',
-    example: 'such as slice',
+    example: 'e.g. slice',
     grams: 'Weight',
     gramsOf: 'Weight of portion {{number}}',
     hint: 'Optional. Name an amount that you often eat, to log it without weighing.',
