@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
+import { Row, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 
 const BENEFITS = [
@@ -17,15 +17,17 @@ const BENEFITS = [
 export function BenefitList(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card role="list">
-      {BENEFITS.map(({ icon, key }) => (
-        <Row key={key} role="listitem">
-          <Icon name={icon} size={20} />
-          <Text colour="body" variant="label">
-            {t(`premium.benefits.${key}`)}
-          </Text>
-        </Row>
-      ))}
+    <Card>
+      <Stack gap={8} role="list">
+        {BENEFITS.map(({ icon, key }) => (
+          <Row key={key} role="listitem">
+            <Icon name={icon} size={20} />
+            <Text colour="body" variant="label">
+              {t(`premium.benefits.${key}`)}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
     </Card>
   );
 }

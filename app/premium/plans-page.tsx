@@ -62,7 +62,7 @@ export function PlansPage(): ReactNode {
       ) : null}
       {status === 'ready' ? (
         <>
-          <Stack aria-label={t('paywall.plan')} gap={8} role="radiogroup">
+          <Stack aria-label={t('paywall.plan')} gap={6} role="radiogroup">
             {offers.map((offer) => (
               <OfferRow
                 isChosen={offer === chosen}
@@ -166,7 +166,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     flexDirection: 'row',
     gap: GAP,
-    padding: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
   },
   offerText: { flex: 1 },
 });

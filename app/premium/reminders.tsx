@@ -94,9 +94,11 @@ function ReminderRow({
   const name = t(`slots.${slot}`);
   return (
     <Card style={styles.reminder}>
-      <IconDisc name={SLOT_ICONS[slot]} />
-      <Row gap={4} isSpread style={styles.when}>
+      <Row gap={8}>
+        <IconDisc name={SLOT_ICONS[slot]} />
         <Text variant="strong">{name}</Text>
+      </Row>
+      <Row gap={8} style={styles.controls}>
         <DatePicker
           isDisabled={isDisabled}
           label={t('reminders.time', { slot: name })}
@@ -110,19 +112,19 @@ function ReminderRow({
             </Text>
           </Well>
         </DatePicker>
+        <Switch
+          isBare
+          isDisabled={isDisabled}
+          isOn={isOn}
+          label={t('reminders.switch', { slot: name })}
+          onChange={(enabled) => onChange({ enabled })}
+        />
       </Row>
-      <Switch
-        isBare
-        isDisabled={isDisabled}
-        isOn={isOn}
-        label={t('reminders.switch', { slot: name })}
-        onChange={(enabled) => onChange({ enabled })}
-      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  reminder: { alignItems: 'center', flexDirection: 'row', gap: 8, padding: GAP },
-  when: { flex: 1 },
+  controls: { marginLeft: 'auto' },
+  reminder: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, padding: GAP },
 });

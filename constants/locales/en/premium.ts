@@ -11,14 +11,14 @@ export const premium = {
     plans: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
     restore: 'Restore purchases',
     outcomes: {
-      nothingToRestore: 'This store account has no active subscription.',
+      nothingToRestore: 'The store found no active subscription.',
       pending: 'Your payment is pending. Premium starts when the store confirms it.',
       restored: 'Your subscription is restored.',
       unavailable: 'Store unavailable, try later',
     },
   },
   paywall: {
-    subtitle: 'The diary and its dose suggestions stay free.',
+    subtitle: 'Your diary always stays free.',
     plan: 'Plan',
     prices: {
       weekly: '{{price}} a week',
