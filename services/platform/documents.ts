@@ -3,13 +3,11 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { PAGE_MARGIN, PAGE_SIZES } from '@/services/paper';
 import type { Documents, Paper } from '@/services/ports/documents';
 import { createQueue } from '@/services/queue';
 import { withTimeout } from '@/services/timeout';
 
-/** In points. Android takes only whole numbers. */
-const PAGE_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
-const MARGIN = 36;
 const RENDER_LIMIT_MS = 120_000;
 /** In the cache directory. `Print` is where expo-print writes. */
 const FOLDERS = { reports: 'Reports', texts: 'Exports', rendered: 'Print' };
@@ -33,8 +31,11 @@ function replaceFile(folderName: string, fileName: string): File {
 async function render(html: string, paper: Paper): Promise<File> {
   const page =
     Platform.OS === 'ios'
-      ? { html, margins: { bottom: MARGIN, left: MARGIN, right: MARGIN, top: MARGIN } }
-      : { html: `${html}<style>@page { margin: ${MARGIN}pt }</style>`, textZoom: 100 };
+      ? {
+          html,
+          margins: { bottom: PAGE_MARGIN, left: PAGE_MARGIN, right: PAGE_MARGIN, top: PAGE_MARGIN },
+        }
+      : { html: `${html}<style>@page { margin: ${PAGE_MARGIN}pt }</style>`, textZoom: 100 };
   const { uri } = await withTimeout(
     printToFileAsync({ ...page, ...PAGE_SIZES[paper] }),
     RENDER_LIMIT_MS,

@@ -54,6 +54,15 @@ test.describe('@premium', () => {
     await expectScheduled(page, [/Dinner time, 18:30/]);
   });
 
+  test('resuming schedules afresh, which is what follows a clock change', async ({ app, page }) => {
+    const phone = () => page.evaluate(() => localStorage.getItem('dev.outside') ?? '');
+    await switchOn(page, 'Lunch');
+    await expect.poll(phone).toContain('13:00');
+    await page.evaluate(() => localStorage.removeItem('dev.outside'));
+    await app.resume();
+    await expect.poll(phone).toContain('13:00');
+  });
+
   test('a lapse cancels reminders, and a renewal brings them back', async ({ app, page }) => {
     await switchOn(page, 'Lunch');
     await setPremium(page, false);
