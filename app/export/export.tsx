@@ -1,12 +1,13 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useExport } from '@/app/export/use-export';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DateField } from '@/components/ui/date-field';
 import { Problem } from '@/components/ui/field';
-import { Columns } from '@/components/ui/layout';
+import { Columns, Row } from '@/components/ui/layout';
 import { Meter } from '@/components/ui/meter';
 import { NotReady } from '@/components/ui/not-ready';
 import { Notice } from '@/components/ui/notice';
@@ -52,10 +53,14 @@ export default function ExportScreen(): ReactNode {
     <Page
       action={
         pdf ? (
-          <Columns>
-            <Button icon="share" label={t('export.share')} onPress={pdf.share} />
-            <Button icon="print" kind="tinted" label={t('export.print')} onPress={pdf.print} />
-          </Columns>
+          <Row isWrapping>
+            <View style={styles.half}>
+              <Button icon="share" label={t('export.share')} onPress={pdf.share} />
+            </View>
+            <View style={styles.half}>
+              <Button icon="print" kind="tinted" label={t('export.print')} onPress={pdf.print} />
+            </View>
+          </Row>
         ) : (
           <Button
             icon="picture-as-pdf"
@@ -81,7 +86,7 @@ export default function ExportScreen(): ReactNode {
           options={[...PRESETS, 'custom']}
           value={typeof choice === 'string' ? choice : 'custom'}
         />
-        <Columns minWidth={150}>
+        <Columns minWidth={170}>
           {(['from', 'to'] as const).map((end) => (
             <DateField
               key={end}
@@ -156,3 +161,7 @@ function Status({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1 },
+});

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { PRESSED_OPACITY } from '@/constants/layout';
 import type { Colour } from '@/constants/palette';
 import { LOW_ICON } from '@/constants/slot-icons';
-import type { Day } from '@/domain/dates';
 import { carbsOf } from '@/domain/entry';
 import { SLOTS } from '@/domain/slots';
 import type { Summary } from '@/domain/summary';
@@ -42,11 +41,6 @@ export function TrendsChart({ summary }: { summary: Summary }): ReactNode {
   const { columns, ticks, top } = chartOf(summary, target);
   const heightOf = (grams: number): number => (grams / top) * PLOT_HEIGHT;
 
-  function open(date: Day): void {
-    view.showDay(date);
-    view.showView('meals');
-  }
-
   return (
     <>
       <View accessible aria-label={chartSentence(summary)} role="img" style={styles.chart}>
@@ -71,7 +65,7 @@ export function TrendsChart({ summary }: { summary: Summary }): ReactNode {
               <Pressable
                 accessible={false}
                 key={date}
-                onPress={() => open(date)}
+                onPress={() => view.showDay(date)}
                 style={({ pressed }) => [styles.column, pressed && styles.pressed]}
                 tabIndex={-1}
                 testID={`bar-${date}`}>
@@ -102,7 +96,9 @@ export function TrendsChart({ summary }: { summary: Summary }): ReactNode {
           </View>
           <Row isSpread>
             <Text variant="caption">{formatDate(summary.period.from, 'weekday')}</Text>
-            <Text variant="caption">{formatDate(summary.period.to, 'weekday')}</Text>
+            <Text style={styles.lastDate} variant="caption">
+              {formatDate(summary.period.to, 'weekday')}
+            </Text>
           </Row>
         </Stack>
       </View>
@@ -128,7 +124,7 @@ export function TrendsChart({ summary }: { summary: Summary }): ReactNode {
         <Sheet onClose={() => setIsListOpen(false)} title={t('trends.listTitle')}>
           <Stack gap={0}>
             {summary.logged.toReversed().map((day) => (
-              <DayRow day={day} key={day.date} onPress={() => open(day.date)} />
+              <DayRow day={day} key={day.date} onPress={() => view.showDay(day.date)} />
             ))}
           </Stack>
         </Sheet>
@@ -179,6 +175,7 @@ function DayRow({ day, onPress }: { day: DayFigures; onPress: () => void }): Rea
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: 6, paddingTop: 8 },
   column: { alignItems: 'center', flex: 1, flexDirection: 'column-reverse' },
+  lastDate: { marginLeft: 'auto' },
   legend: { rowGap: 4 },
   part: { borderBottomWidth: 1, minHeight: 2, width: '72%' },
   plot: { flexDirection: 'row', height: PLOT_HEIGHT },

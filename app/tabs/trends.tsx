@@ -1,16 +1,17 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TrendsChart } from '@/app/tabs/trends-chart';
 import { InsulinFigure } from '@/components/insulin-figure';
 import { Card, Well } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Columns, Stack } from '@/components/ui/layout';
+import { Row, Stack } from '@/components/ui/layout';
 import { NotReady } from '@/components/ui/not-ready';
 import { Heading, Text } from '@/components/ui/text';
 import { ViewSwitch } from '@/components/ui/view-switch';
 import { UnreadableNotice } from '@/components/unreadable-notice';
+import { GAP } from '@/constants/layout';
 import { periodEnding } from '@/domain/periods';
 import { SLOTS } from '@/domain/slots';
 import { type Summary, summaryOf } from '@/domain/summary';
@@ -76,14 +77,14 @@ function Figures({ summary }: { summary: Summary }): ReactNode {
       {typical.length > 0 ? (
         <Section note={t('trends.typicalHint')} title={t('trends.typical')}>
           {typical.map(({ carbs, isOneDose, name, suggested }) => (
-            <Well key={name} style={styles.slot}>
+            <View key={name} style={styles.slot}>
               <InsulinFigure
                 carbs={carbs.median}
                 label={isOneDose ? name : t('summary.slotTotal', { slot: name })}
                 units={suggested.median}
                 weight="minor"
               />
-            </Well>
+            </View>
           ))}
         </Section>
       ) : null}
@@ -116,7 +117,7 @@ function Section({
 
 function Tiles({ tiles }: { tiles: Tile[] }): ReactNode {
   return (
-    <Columns minWidth={110}>
+    <Row isWrapping style={styles.tiles}>
       {tiles.map(({ label, note, value }) => (
         <Well accessible key={label} style={styles.tile}>
           <Text variant="tag">{label}</Text>
@@ -126,11 +127,12 @@ function Tiles({ tiles }: { tiles: Tile[] }): ReactNode {
           {note ? <Text variant="caption">{note}</Text> : null}
         </Well>
       ))}
-    </Columns>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: { paddingHorizontal: 0, paddingVertical: 6 },
-  tile: { flexGrow: 1, gap: 2 },
+  slot: { marginHorizontal: -GAP },
+  tile: { flexGrow: 1, gap: 2, maxWidth: '100%', minWidth: '47%' },
+  tiles: { alignItems: 'stretch' },
 });

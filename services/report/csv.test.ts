@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { UNWEIGHED_SERVING_ID } from '@/domain/food';
 import { setRegion } from '@/services/region';
 import { buildCsv } from '@/services/report/csv';
 import { eaten, low, REGIONS, reportInput, taken } from '@/test/helpers/report';
@@ -49,4 +50,9 @@ test.each([
   expect(Papa.parse(csv, { header: true, skipEmptyLines: true }).data).toMatchObject([
     { Food: cell, 'Carbohydrate (g)': '30' },
   ]);
+});
+
+test('a dish that was never weighed is given no weight', async () => {
+  const serving = { portionCount: 1, portionId: UNWEIGHED_SERVING_ID, portionLabel: 'serving' };
+  expect(await csvOf({ entries: [eaten(50, serving)] })).toContain('serving,,150,30,');
 });

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import Papa from 'papaparse';
 
+import { isUnweighed } from '@/domain/amount-input';
 import type { Period } from '@/domain/dates';
 import { type Entry, isBareCarbs, type Log } from '@/domain/entry';
 import { byNutrient, NUTRIENT_KEYS, type NutrientKey, REFERENCE_INTAKES } from '@/domain/nutrients';
@@ -45,10 +46,12 @@ function entryRow(entry: Entry): CsvRow {
     time: entry.time,
     food: servingName(entry),
     amount: servingAmount(entry),
-    weight: isBareCarbs(entry) ? '' : formatNumber(entry.grams, 3),
-    ...byNutrient((key) =>
-      totals[key].amount === null ? '' : formatNumber(totals[key].amount, 2),
-    ),
+    weight: isBareCarbs(entry) || isUnweighed(entry) ? '' : formatNumber(entry.grams, 3),
+    ...byNutrient((key) => {
+      const { amount } = totals[key];
+      // Floating-point noise would send `exact` down its slow path for most cells.
+      return amount === null ? '' : formatNumber(Number(amount.toFixed(6)), 2);
+    }),
     ...(entry.isLow
       ? { kind: t('csv.kinds.low') }
       : {

@@ -49,7 +49,7 @@ export function stylesHtml(footer: string): Content {
   const escaped = [...footer].map((letter) => `\\${letter.codePointAt(0)?.toString(16)}`).join('');
   return safe(`<style>${STYLES}
 @page { color: #444; font: 8pt Roboto, sans-serif;
-  @bottom-left { content: "${escaped}" }
+  @bottom-left { content: "${escaped}"; overflow-wrap: anywhere; width: 90% }
   @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap } }
 </style>`);
 }

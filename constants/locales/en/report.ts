@@ -9,7 +9,7 @@ export const report = {
     lacking_other: '{{count}} foods have no value',
     logged_one: '{{logged}} of 1 day logged',
     logged_other: '{{logged}} of {{count}} days logged',
-    loggedOnly: 'Over logged days only. A partly logged day counts as a day.',
+    loggedOnly: 'Logged days only, partly logged ones too.',
     lows_one: '1 low',
     lows_other: '{{count}} lows',
     lowsRule: '{{total}} in this period. Treatments within {{minutes}} minutes count as one low.',
@@ -26,7 +26,7 @@ export const report = {
     },
   },
   trends: {
-    chartHint: 'Tap a bar to open its day. A gap is a day with nothing logged.',
+    chartHint: 'Tap a bar to open its day. A gap was not logged.',
     empty: 'Log a meal or choose a longer period to see your trends.',
     list: 'List the days',
     listTitle: 'Days logged',
@@ -35,7 +35,7 @@ export const report = {
     typicalHint: 'The median of the days on which each slot was logged. Do not dose from these.',
   },
   export: {
-    subtitle: 'A report for your doctor, or your entries for a spreadsheet.',
+    subtitle: 'For your doctor, or for a spreadsheet.',
     create: 'Create PDF',
     csv: 'Export CSV',
     csvText: 'One row for each food and each dose that you recorded.',
