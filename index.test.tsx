@@ -1,3 +1,5 @@
+import '@/test/helpers/load-sentry';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
 

@@ -1,3 +1,5 @@
+import '@/test/helpers/load-sentry';
+
 import * as Sentry from '@sentry/react-native';
 
 import { startCrashReports } from '@/services/platform/crash-reports';

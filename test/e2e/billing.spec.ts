@@ -72,7 +72,7 @@ test.describe('@premium', () => {
     app,
     page,
   }) => {
-    for (const path of ['/export', '/reminders']) {
+    for (const path of ['/custom-food', '/recipe', '/export', '/reminders']) {
       await page.goto(path);
       await expect(app.heading(PAYWALL)).toBeVisible();
     }
