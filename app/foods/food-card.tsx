@@ -16,6 +16,7 @@ import { originOf } from '@/domain/food';
 import { useAction } from '@/hooks/use-action';
 import { useStored } from '@/hooks/use-stored';
 import { usePlateItems, useStores } from '@/hooks/use-stores';
+import { carbsLine } from '@/services/carbs-line';
 import { formatGrams } from '@/services/format';
 import type { Sql } from '@/services/ports/storage';
 import { readUsualFoods, type UsualFood } from '@/services/storage/food-reads';
@@ -65,7 +66,7 @@ export default function FoodCardScreen({ route }: ScreenProps<'FoodCard'>): Reac
         </>
       )}
       schema={servingForm(snapshotOf(food), food.portions)}
-      subtitle={`${t('food.carbsPer100', { grams: formatGrams(food.nutrients.carbs) })} · ${t(`origins.${origin}.name`)}`}
+      subtitle={`${carbsLine(food)} · ${t(`origins.${origin}.name`)}`}
       title={fullName(food)}>
       <FoodFacts nutrients={food.nutrients} portions={food.portions} />
       <Card>

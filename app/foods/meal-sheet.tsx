@@ -11,12 +11,11 @@ import { useStores } from '@/hooks/use-stores';
 
 export function MealSheet({ meal, onClose }: { meal: SavedMeal; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { pantry, plate } = useStores();
+  const { pantry } = useStores();
   const removal = useAction();
 
   async function remove(): Promise<void> {
     await pantry.removeMeal(meal.id);
-    plate.remove(meal.id);
     onClose();
   }
 

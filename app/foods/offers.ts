@@ -1,14 +1,14 @@
 import { t } from 'i18next';
 
-import { fullName, snapshotOf } from '@/domain/amount-input';
 import { carbsOf, type SavedMeal } from '@/domain/entry';
 import type { Food } from '@/domain/food';
 import { filterFoods } from '@/services/archive';
+import { carbsLine } from '@/services/carbs-line';
 import { formatGrams, servingAmount, servingLine } from '@/services/format';
 import type { Sql } from '@/services/ports/storage';
 import { readFavourites, readRecent, type UsualFood } from '@/services/storage/food-reads';
 import { mealTable } from '@/services/storage/tables';
-import type { PlateItem } from '@/services/stores/plate';
+import { type PlateItem, plateItemOf } from '@/services/stores/plate';
 
 export const FOOD_TABS = ['recent', 'favourites', 'all'] as const;
 export type FoodTab = (typeof FOOD_TABS)[number];
@@ -29,9 +29,7 @@ function foodOffer({ amount, food }: UsualFood): Offer {
   return {
     kind: 'food',
     food,
-    id: food.id,
-    name: fullName(food),
-    servings: [{ ...snapshotOf(food), ...amount }],
+    ...plateItemOf(food, amount),
   };
 }
 
@@ -59,8 +57,5 @@ export function offerDetails(offer: Offer, servings: PlateItem['servings']): str
   const carbs = t('amounts.carbs', { value: formatGrams(carbsOf(servings)) });
   return offer.kind === 'meal'
     ? [`${t('meals.saved')} · ${carbs}`, ...servings.map(servingLine)]
-    : [
-        t('food.carbsPer100', { grams: formatGrams(offer.food.nutrients.carbs) }),
-        `${servingAmount(servings[0])} · ${carbs}`,
-      ];
+    : [carbsLine(offer.food), `${servingAmount(servings[0])} · ${carbs}`];
 }

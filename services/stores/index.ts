@@ -22,13 +22,14 @@ export type Stores = {
 export async function openStores(ports: Ports): Promise<Stores> {
   const database = await openDatabase(await ports.openSql(DATABASE_FILE));
   const data = await loadData(database, ports.keyValue);
+  const plate = createPlate();
   const view = createView();
   return {
     data,
     diary: createDiary(data, view),
     entitlement: createEntitlement(data, ports.billing),
-    pantry: createPantry(data),
-    plate: createPlate(),
+    pantry: createPantry(data, plate),
+    plate,
     reminders: createReminders(data, ports.notifier),
     view,
   };

@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { type Amount, fullName, snapshotOf, usualAmount } from '@/domain/amount-input';
 import { replacing } from '@/domain/drafts';
 import type { Serving } from '@/domain/entry';
+import type { Food } from '@/domain/food';
 
 /** A ticked food or saved meal, under that food's or meal's id. */
 export type PlateItem = { id: string; name: string; servings: Serving[] };
@@ -10,15 +12,27 @@ export type PlateItem = { id: string; name: string; servings: Serving[] };
 export type Plate = {
   store: StoreApi<{ items: PlateItem[] }>;
   put: (item: PlateItem) => void;
+  /** Gives a ticked food its new figures after an edit. */
+  renew: (food: Food) => void;
   remove: (id: string) => void;
   clear: () => void;
 };
+
+export function plateItemOf(food: Food, amount: Amount): PlateItem {
+  return { id: food.id, name: fullName(food), servings: [{ ...snapshotOf(food), ...amount }] };
+}
 
 export function createPlate(): Plate {
   const store: Plate['store'] = createStore<{ items: PlateItem[] }>(() => ({ items: [] }));
   return {
     store,
     put: (item) => store.setState(({ items }) => ({ items: replacing(items, [item]) })),
+    renew: (food) =>
+      store.setState(({ items }) => ({
+        items: items.map((item) =>
+          item.id === food.id ? plateItemOf(food, usualAmount(food, item.servings[0])) : item,
+        ),
+      })),
     remove: (id) =>
       store.setState(({ items }) => ({ items: items.filter((item) => item.id !== id) })),
     clear: () => store.setState({ items: [] }),

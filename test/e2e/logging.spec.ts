@@ -1,5 +1,7 @@
 import { expect, test } from '@/test/e2e/fixtures';
 import { expectDose, FOOD_F_NAME, YESTERDAY } from '@/test/helpers/app';
+import { fillAll, saveToCard, startFood } from '@/test/helpers/own-foods';
+import { setPremium } from '@/test/helpers/premium';
 import { countTaps } from '@/test/helpers/taps';
 
 const tick = (page, name) =>
@@ -88,6 +90,24 @@ test.describe('quick logging', { tag: '@logging' }, () => {
     await app.tap('Keep editing');
     await app.tap('Add 2 foods');
     await expectDose(app.doses('Breakfast'), 81, 8);
+  });
+
+  test('a ticked food that is then edited is saved with its new figures', async ({ app, page }) => {
+    await app.setUp();
+    await setPremium(page, true);
+    await startFood(app);
+    await fillAll(app, { Name: 'Zbar', 'Carbohydrate per 100 g': '60' });
+    await saveToCard(app);
+    await app.tap('Back');
+    const row = await app.search('Zbar');
+    await tick(page, 'Zbar');
+    await row.click();
+    await app.tap('Edit this food');
+    await app.field('Carbohydrate per 100 g').fill('30');
+    await saveToCard(app);
+    await app.tap('Back');
+    await app.tap('Add 1 food');
+    await expectDose(app.doses('Breakfast'), 30, 3);
   });
 
   test('the Food card opens on the amount last used', async ({ app }) => {
