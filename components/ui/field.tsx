@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { FIELD_HEIGHT, RADIUS, TOUCH } from '@/constants/layout';
 import { TYPE_SCALE } from '@/constants/type-scale';
+import { ScrollerContext } from '@/hooks/use-scroller';
 import { useTheme } from '@/hooks/use-theme';
 
 export type LabelProps = { error?: string; hint?: string; label: string };
@@ -21,13 +21,20 @@ export function Labelled({
   hint,
   label,
 }: LabelProps & { children: ReactNode }): ReactNode {
+  const scroller = useContext(ScrollerContext);
+  const field = useRef<View>(null);
+  useEffect(
+    () => (error && field.current ? scroller?.markProblem(field.current) : undefined),
+    [error, scroller],
+  );
+
   return (
-    <Stack gap={6}>
+    <View collapsable={false} ref={field} style={styles.labelled}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? <Problem text={error} /> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
-    </Stack>
+    </View>
   );
 }
 
@@ -137,4 +144,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     padding: 0,
   },
+  labelled: { gap: 6 },
 });

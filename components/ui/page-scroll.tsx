@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import {
   Keyboard,
-  type NativeMethods,
   ScrollView,
   type StyleProp,
   StyleSheet,
@@ -13,31 +12,21 @@ import {
 } from 'react-native';
 
 import { GAP, GUTTER } from '@/constants/layout';
-
-type Show = (target: Pick<NativeMethods, 'measureLayout'> | null, roomAbove: number) => void;
+import { type Scroller, ScrollerContext } from '@/hooks/use-scroller';
 
 const LABEL_ROOM = 40;
 // The bars at both ends of the screen, and what is being revealed.
 const ROOM_BELOW = 440;
 
-const ShowContext = createContext<Show | null>(null);
-
 export function PageScroll({
   children,
+  scroller: { attachContent, attachScroll, show },
   style,
 }: {
   children: ReactNode;
+  scroller: Scroller;
   style: StyleProp<ViewStyle>;
 }): ReactNode {
-  const content = useRef<View>(null);
-  const scroll = useRef<ScrollView>(null);
-  const show = useCallback<Show>((target, roomAbove) => {
-    if (!content.current) return;
-    target?.measureLayout(content.current, (_left, top) => {
-      scroll.current?.scrollTo({ animated: false, y: Math.max(0, top - roomAbove) });
-    });
-  }, []);
-
   // The system keeps a field clear of the keyboard, but not of what is pinned above it.
   useEffect(() => {
     const listener = Keyboard.addListener('keyboardDidShow', () =>
@@ -47,9 +36,13 @@ export function PageScroll({
   }, [show]);
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" ref={scroll} style={styles.scroll} tabIndex={0}>
-      <View collapsable={false} ref={content} style={[styles.content, style]}>
-        <ShowContext value={show}>{children}</ShowContext>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      ref={attachScroll}
+      style={styles.scroll}
+      tabIndex={0}>
+      <View collapsable={false} ref={attachContent} style={[styles.content, style]}>
+        {children}
       </View>
     </ScrollView>
   );
@@ -57,7 +50,7 @@ export function PageScroll({
 
 /** Scrolls its page to bring the children into sight, once for each new `cue`. */
 export function Reveal({ children, cue }: { children: ReactNode; cue: object | null }): ReactNode {
-  const show = useContext(ShowContext);
+  const show = useContext(ScrollerContext)?.show;
   const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
   const target = useRef<View>(null);

@@ -10,6 +10,7 @@ import { PageScroll } from '@/components/ui/page-scroll';
 import { Heading, Text } from '@/components/ui/text';
 import { CONTENT_WIDTH, GAP, GUTTER } from '@/constants/layout';
 import { useIsKeyboardOpen } from '@/hooks/use-keyboard';
+import { ScrollerContext, useNewScroller } from '@/hooks/use-scroller';
 import { useTheme } from '@/hooks/use-theme';
 
 const LONG_TITLE = 20;
@@ -47,6 +48,7 @@ export function Page({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
+  const scroller = useNewScroller();
   const isKeyboardOpen = useIsKeyboardOpen();
   const [listHeight, setListHeight] = useState(0);
   const isPushed = kind === 'pushed';
@@ -66,65 +68,69 @@ export function Page({
   );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      role="main"
-      style={[
-        styles.fill,
-        {
-          backgroundColor: theme.page,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-          paddingTop: insets.top,
-        },
-      ]}>
-      {isPushed ? (
-        <Row isSpread style={[styles.column, styles.bar]}>
-          <Button
-            icon="arrow-back"
-            isCompact
-            kind="quiet"
-            label={t('common.back')}
-            onPress={() => navigation?.goBack()}
+    <ScrollerContext value={scroller}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        role="main"
+        style={[
+          styles.fill,
+          {
+            backgroundColor: theme.page,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            paddingTop: insets.top,
+          },
+        ]}>
+        {isPushed ? (
+          <Row isSpread style={[styles.column, styles.bar]}>
+            <Button
+              icon="arrow-back"
+              isCompact
+              kind="quiet"
+              label={t('common.back')}
+              onPress={() => navigation?.goBack()}
+            />
+            {corner}
+          </Row>
+        ) : null}
+        {kind === 'tab' ? <View style={[styles.column, styles.tabHeading]}>{heading}</View> : null}
+        {isList ? (
+          <Stack
+            onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+            style={[styles.fill, styles.column]}>
+            {listHeight > 0 && listHeight < ROOM_FOR_HEADING ? null : heading}
+            {children}
+          </Stack>
+        ) : (
+          <PageScroll
+            scroller={scroller}
+            style={[styles.column, kind === 'alone' && styles.contentAtTop]}>
+            {kind === 'tab' ? null : heading}
+            {children}
+          </PageScroll>
+        )}
+        {banner}
+        {hasFoot ? (
+          <View style={[styles.foot, { backgroundColor: theme.card, borderColor: theme.track }]}>
+            {summary ? (
+              <ScrollView
+                contentContainerStyle={[styles.column, styles.footPart]}
+                keyboardShouldPersistTaps="handled"
+                style={[styles.summary, isKeyboardOpen && styles.summaryOverKeyboard]}
+                tabIndex={0}>
+                {summary}
+              </ScrollView>
+            ) : null}
+            {action ? <View style={[styles.column, styles.footPart]}>{action}</View> : null}
+          </View>
+        ) : null}
+        {kind === 'tab' ? null : (
+          <View
+            style={{ backgroundColor: hasFoot ? theme.card : theme.page, height: insets.bottom }}
           />
-          {corner}
-        </Row>
-      ) : null}
-      {kind === 'tab' ? <View style={[styles.column, styles.tabHeading]}>{heading}</View> : null}
-      {isList ? (
-        <Stack
-          onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
-          style={[styles.fill, styles.column]}>
-          {listHeight > 0 && listHeight < ROOM_FOR_HEADING ? null : heading}
-          {children}
-        </Stack>
-      ) : (
-        <PageScroll style={[styles.column, kind === 'alone' && styles.contentAtTop]}>
-          {kind === 'tab' ? null : heading}
-          {children}
-        </PageScroll>
-      )}
-      {banner}
-      {hasFoot ? (
-        <View style={[styles.foot, { backgroundColor: theme.card, borderColor: theme.track }]}>
-          {summary ? (
-            <ScrollView
-              contentContainerStyle={[styles.column, styles.footPart]}
-              keyboardShouldPersistTaps="handled"
-              style={[styles.summary, isKeyboardOpen && styles.summaryOverKeyboard]}
-              tabIndex={0}>
-              {summary}
-            </ScrollView>
-          ) : null}
-          {action ? <View style={[styles.column, styles.footPart]}>{action}</View> : null}
-        </View>
-      ) : null}
-      {kind === 'tab' ? null : (
-        <View
-          style={{ backgroundColor: hasFoot ? theme.card : theme.page, height: insets.bottom }}
-        />
-      )}
-    </KeyboardAvoidingView>
+        )}
+      </KeyboardAvoidingView>
+    </ScrollerContext>
   );
 }
 

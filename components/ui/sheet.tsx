@@ -9,6 +9,7 @@ import { SaveFailure } from '@/components/ui/notice';
 import { Heading, Text } from '@/components/ui/text';
 import { CONTENT_WIDTH, GAP, GUTTER, RADIUS } from '@/constants/layout';
 import { useAction } from '@/hooks/use-action';
+import { ScrollerContext } from '@/hooks/use-scroller';
 import { useTheme } from '@/hooks/use-theme';
 
 /** True while something must be read before any screen: open sheets then step aside too. */
@@ -53,7 +54,7 @@ export function Sheet({
             </Stack>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          {children}
+          <ScrollerContext value={null}>{children}</ScrollerContext>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Problem } from '@/components/ui/field';
 import { SaveFailure } from '@/components/ui/notice';
+import { ScrollerContext } from '@/hooks/use-scroller';
 
-/** A form's button. It says why nothing was saved, since the field at fault may be out of sight. */
+/** A form's button. When nothing was saved it says why, and shows the first field at fault. */
 export function SubmitButton({
   form,
   label,
@@ -14,11 +15,18 @@ export function SubmitButton({
   label: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const scroller = useContext(ScrollerContext);
+
+  function submit(): void {
+    form.submit();
+    requestAnimationFrame(() => scroller?.showFirstProblem());
+  }
+
   return (
     <>
       <SaveFailure hasFailed={form.hasFailed} />
       {form.isRefused ? <Problem text={t('common.checkFields')} /> : null}
-      <Button isBusy={form.isBusy} label={label} onPress={form.submit} />
+      <Button isBusy={form.isBusy} label={label} onPress={submit} />
     </>
   );
 }

@@ -151,6 +151,16 @@ test('setup names each field that is wrong', async ({ app, page }) => {
   }
 });
 
+test('a refused form scrolls to its first problem', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await app.tap('I understand');
+  await app.field('1 unit covers').fill('10');
+  await expect(page.getByRole('radio', { name: 'Female' })).not.toBeInViewport();
+  await app.tap('Save');
+  await expect(app.text('Choose one.').first()).toBeInViewport();
+});
+
 test('leaving Personal data with unsaved typing asks first', async ({ app }) => {
   await app.setUp();
   await app.openFromProfile('Personal data');
