@@ -66,6 +66,9 @@ const COMMANDS = new Map([
   ['dose', answerDoses],
 ]);
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', () => process.exit());
+
 const command = COMMANDS.get(process.argv[2]);
 if (command) {
   command();

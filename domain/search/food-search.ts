@@ -1,9 +1,9 @@
 import type { Food } from '@/domain/food';
 import { bestFirst, foodOf, type Hit, isNamed, scoreOf } from '@/domain/search/hits';
 import type { Matcher } from '@/domain/search/match';
-import { type Reading, readingsOf } from '@/domain/search/readings';
+import { readingsOf } from '@/domain/search/readings';
 import type { Lexicon } from '@/domain/search/search-index';
-import { matcherFor } from '@/domain/search/short-list';
+import { createListIndexer } from '@/domain/search/short-list';
 import { positionOf } from '@/domain/search/sorted';
 
 export type PersonalFoods = {
@@ -28,12 +28,16 @@ export type Archive = {
   food: (id: string) => Food | null;
 };
 
+/** `meanings` holds the best hit for each meaning of a word such as "chips". */
+type Matches = { hits: Int32Array; ownHits: Hit[]; meanings: Hit[] };
 type Result = { id: string; score: number };
 
 const MAX_RESULTS = 50;
 const MAX_CANDIDATES = 70;
-const TWIN_PENALTY = 16;
+const TWIN_PENALTY = 12;
 const BOOSTS = { favourite: 40, firstUse: 25, doubledUse: 6, max: 80 };
+
+const matcherFor = createListIndexer();
 
 function boostsOf({ favouriteIds, useCounts }: PersonalFoods): Map<string, number> {
   const boosts = new Map(favouriteIds.map((id) => [id, BOOSTS.favourite]));
@@ -49,6 +53,7 @@ function boostsOf({ favouriteIds, useCounts }: PersonalFoods): Map<string, numbe
 function personalScore(hit: Hit, boost: number, best: Hit | undefined): number {
   const score = scoreOf(hit) + boost;
   if (best === undefined || isNamed(hit) || !isNamed(best) || score < scoreOf(best)) return score;
+  // Just under the best, and still in order among themselves.
   return scoreOf(best) - 1 / (2 + score - scoreOf(best));
 }
 
@@ -66,9 +71,30 @@ function leadingScores(hits: Int32Array, twins: number[]): Map<number, number> {
   return scores;
 }
 
-function createRanker(archive: Archive, personal: PersonalFoods): (readings: Reading[]) => Food[] {
+/** Takes the words at face value first, and doubts them only if that finds nothing. */
+function matchQuery(
+  query: string,
+  archive: Archive,
+  matchOwn: Matcher,
+  isLenient = false,
+): Matches {
+  const readings = readingsOf(query, archive.lexicon(), isLenient);
+  const hitsByReading = readings.map(archive.matcher());
+  const hits = bestFirst(([] as Hit[]).concat(...hitsByReading));
+  const ownHits = readings.flatMap(matchOwn);
+  if (hits.length + ownHits.length === 0 && !isLenient) {
+    return matchQuery(query, archive, matchOwn, true);
+  }
+  const meanings = hitsByReading
+    .filter((_, at) => readings[at].isMeaning)
+    .map((found) => bestFirst(found)[0]);
+  return { hits, ownHits, meanings };
+}
+
+function createRanker(archive: Archive, personal: PersonalFoods): (query: string) => Food[] {
   const { ids, twins } = archive.catalogue();
   const { customFoods } = personal;
+  const matchOwn = matcherFor(customFoods);
   const customById = new Map(customFoods.map((food) => [food.id, food]));
   const boosts = boostsOf(personal);
   const archiveBoosts = new Uint8Array(ids.length);
@@ -77,17 +103,14 @@ function createRanker(archive: Archive, personal: PersonalFoods): (readings: Rea
     if (food >= 0) archiveBoosts[food] = boost;
   });
 
-  return (readings) => {
-    const hitsByReading = readings.map(archive.matcher());
-    const hits = bestFirst(([] as Hit[]).concat(...hitsByReading));
-    const best = hits.at(0);
+  return (query) => {
+    const { hits, ownHits, meanings } = matchQuery(query, archive, matchOwn);
+    const best = hits.length > 0 ? hits[0] : undefined;
     const scores = leadingScores(hits, twins);
     const raise = (hit: Hit, score: number) =>
       scores.set(foodOf(hit), Math.max(score, scores.get(foodOf(hit)) ?? score));
 
-    readings.forEach(({ isMeaning }, at) => {
-      if (isMeaning) raise(bestFirst(hitsByReading[at])[0], scoreOf(hits[0]) + 1 / at);
-    });
+    meanings.forEach((hit, at) => raise(hit, scoreOf(hits[0]) + meanings.length - at));
     if (boosts.size > 0) {
       for (const hit of hits) {
         const boost = archiveBoosts[foodOf(hit)];
@@ -97,7 +120,7 @@ function createRanker(archive: Archive, personal: PersonalFoods): (readings: Rea
 
     const results: Result[] = [];
     scores.forEach((score, food) => results.push({ id: ids[food], score }));
-    for (const hit of readings.flatMap(matcherFor(customFoods))) {
+    for (const hit of ownHits) {
       const { id } = customFoods[foodOf(hit)];
       results.push({ id, score: personalScore(hit, boosts.get(id) ?? 0, best) });
     }
@@ -111,7 +134,6 @@ export function createSearch(archive: Archive, personal: PersonalFoods): (query:
   return (query) => {
     if (query.trim() === '') return archive.catalogue().everyday.map((id) => archive.food(id)!);
     rank ??= createRanker(archive, personal);
-    const foods = rank(readingsOf(query, archive.lexicon()));
-    return foods.length > 0 ? foods : rank(readingsOf(query, archive.lexicon(), true));
+    return rank(query);
   };
 }

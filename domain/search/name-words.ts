@@ -19,11 +19,11 @@ const PHRASE_STARTS = new Set(['with', 'in', 'on', 'from', 'for', 'made', ...NEG
 
 /** Words that describe a food as people assume it to be. */
 const PLAIN = new Set(
-  `raw fresh plain regular average standard original whole ripe eating flesh only skin peel peeled
+  `raw fresh plain regular average standard original whole ripe eating flesh only peeled
   pitted kernel kernels cooked boiled steamed drained prepared made ready eat serve retail
-  prepacked homemade home recipe commercial commercially all varieties variety type types style
+  prepacked homemade recipe commercial commercially all varieties variety type types style
   year enriched unenriched unfortified pasteurised unsalted salt added includes mature eaten solids
-  water brewed infusion bakery other`.split(/\s+/),
+  brewed infusion bakery purpose  reheated`.split(/\s+/),
 );
 
 /** A clause cut before each "with", "in", "no" and the like. */
@@ -70,16 +70,18 @@ export function asideWords(text: string): NameWord[] {
     .map((word) => ({ text: word, cost: COSTS.plain, gain: COSTS.plain, role: 'detail' }));
 }
 
-export const BRACKETS = /\([^)]*\)/g;
+/** Phrases whose words would matter elsewhere: "Chicken, skin" is skin, "Apple, with skin" is not. */
+const ASIDES =
+  /\([^)]*\)|\bin (\w*salted )?water|\b(with|and|in|includes) (skin|peel)\b|\b(skin|peel)(?= (not )?eaten)|and (own brand|similar) \w+|home[ -](recipe|prepared)/g;
 
 export function nameWords(name: string): NameWord[] {
   return [
     ...name
-      .replace(BRACKETS, ' ')
+      .replace(ASIDES, ' ')
       .replace(/(and)?\/(or\b)?/g, ' or ')
       .split(/[,;]/)
       .flatMap(phrasesOf)
       .flatMap((phrase, at) => phraseWords(phrase, at === 0)),
-    ...(name.match(BRACKETS) ?? []).flatMap(asideWords),
+    ...(name.match(ASIDES) ?? []).flatMap(asideWords),
   ];
 }

@@ -1,8 +1,8 @@
 import type { Lexicon } from '@/domain/search/search-index';
-import { positionOf, prefixRange } from '@/domain/search/sorted';
 import type { QueryWord } from '@/domain/search/spellings';
 import { meaningsOf, type Rewording, synonymsAt, wholeWord } from '@/domain/search/synonyms';
-import { LINKS, splitWords, stemOf } from '@/domain/search/words';
+import { isKnownWord, startsFamiliarWord, typedWords } from '@/domain/search/typed-words';
+import { FRUITS } from '@/domain/search/vocabulary';
 
 /** One way to understand a query. A food must have all of its words. */
 export type Reading = {
@@ -12,90 +12,78 @@ export type Reading = {
   isMeaning?: boolean;
 };
 
-const MAX_QUERY_LENGTH = 200;
-const MAX_WORDS = 24;
 const MAX_READINGS = 8;
+const PENALTIES = { join: 3, split: 6, splitOfWord: 14, unfinishedPart: 50 };
+const PARTS = { minLength: 3, maxCount: 3, maxTotalLength: 30 };
 
-/** A word in fewer names than this may well be a slip, or the start of a longer word. */
-const FAMILIAR_USES = 4;
-
-const PENALTIES = { prefix: 6, prefixOfWord: 50, skip: 16, join: 3, split: 6, splitOfWord: 14 };
-
-/** Words of amount and praise, which people type and the tables mostly leave out. */
-const OPTIONAL = new Set(
-  `small medium large big mini half one two slice slices sliced piece pieces cup glass bowl mug pint
-  can bottle bag packet portion serving scoop plain regular normal homemade organic ripe takeaway
-  takeout`.split(/\s+/),
-);
-
-function usesAt({ terms, starts }: Lexicon, at: number): number {
-  return at < 0 ? 0 : starts[terms[at] + 1] - starts[terms[at]];
-}
-
-function usesOf(stem: string, lexicon: Lexicon): number {
-  return usesAt(lexicon, positionOf(lexicon.words, stem));
-}
-
-function startsFamiliarWord(text: string, lexicon: Lexicon): boolean {
-  const [start, end] = prefixRange(lexicon.words, text);
-  for (let at = start; at < end; at++) if (usesAt(lexicon, at) >= FAMILIAR_USES) return true;
-  return false;
-}
-
-function typedWords(query: string, lexicon: Lexicon, isLenient: boolean): QueryWord[] {
-  const texts = splitWords(query.trimStart().slice(0, MAX_QUERY_LENGTH))
-    .slice(0, MAX_WORDS)
-    // A link at the end may be the start of a word: "cheese on", "cheese onion".
-    .filter((text, at, all) => !LINKS.has(text) || at === all.length - 1);
-  return texts
-    .map((text, at): QueryWord => {
-      const stem = stemOf(text);
-      const isWord = text.length > 2 && usesOf(stem, lexicon) >= FAMILIAR_USES;
-      const isNumber = text[0] <= '9';
-      const mayBeLink = at === texts.length - 1 && [...LINKS].some((link) => link.startsWith(text));
-      return {
-        text,
-        stem,
-        prefixPenalty: isWord || isNumber ? PENALTIES.prefixOfWord : PENALTIES.prefix,
-        mayBeSlip: !isNumber && (isLenient || !(isWord || startsFamiliarWord(text, lexicon))),
-        skipPenalty: mayBeLink
-          ? PENALTIES.prefixOfWord
-          : OPTIONAL.has(text)
-            ? PENALTIES.skip
-            : null,
-      };
-    })
-    .filter((word, at, all) => all.findIndex(({ stem }) => stem === word.stem) === at);
-}
+/** What may stand in for a space: "and", or a key beside the space bar. */
+const GLUE = /^(and|[cvbn])/;
 
 /** "pop corn" as "popcorn". */
-function joined([first, second]: QueryWord[], lexicon: Lexicon): Rewording[] {
-  if (!second) return [];
-  const word = { ...wholeWord(first.text + second.text), prefixPenalty: second.prefixPenalty };
-  return usesOf(word.stem, lexicon) > 0 || startsFamiliarWord(word.text, lexicon)
+function joined(typed: QueryWord[], lexicon: Lexicon): Rewording[] {
+  if (typed.length < 2) return [];
+  const text = typed[0].text + typed[1].text;
+  const word = { ...wholeWord(text), prefixPenalty: typed[1].prefixPenalty };
+  return isKnownWord(word.stem, lexicon) || startsFamiliarWord(text, lexicon)
     ? [{ length: 2, words: [word], penalty: PENALTIES.join }]
     : [];
 }
 
-/** "icecream" as "ice cream", and "macandcheese" as "mac cheese". */
-function split({ text, mayBeSlip }: QueryWord, lexicon: Lexicon): Rewording[] {
-  const found: Rewording[] = [];
-  for (let at = 3; at < text.length - 1; at++) {
-    const left = text.slice(0, at);
-    if (usesOf(left, lexicon) === 0) continue;
-    const right = wholeWord(text.slice(at).replace(/^and(?=...)/, ''));
-    const isWhole = right.text.length > 2 && usesOf(right.stem, lexicon) > 0;
-    if (!isWhole && !(mayBeSlip && startsFamiliarWord(right.text, lexicon))) continue;
-    found.push({
-      length: 1,
-      words: [
-        wholeWord(left),
-        isWhole ? right : { ...right, prefixPenalty: PENALTIES.prefixOfWord },
-      ],
-      penalty: mayBeSlip ? PENALTIES.split : PENALTIES.splitOfWord,
-    });
+/** The ways to cut text into two or more words: "icecream", "macandcheese". */
+function partsOf(text: string, lexicon: Lexicon, maxCount: number): QueryWord[][] {
+  const ways: QueryWord[][] = [];
+  for (let at = PARTS.minLength; at < text.length; at++) {
+    if (!isKnownWord(text.slice(0, at), lexicon)) continue;
+    const first = wholeWord(text.slice(0, at));
+    const rest = wholeWord(text.slice(at));
+    const last = [rest, wholeWord(rest.text.replace(GLUE, ''))].find(
+      (word) => word.text.length >= PARTS.minLength && isKnownWord(word.stem, lexicon),
+    );
+    if (last && (last === rest || maxCount > 2)) {
+      ways.push([first, last]);
+    } else if (maxCount > 2 && startsFamiliarWord(rest.text, lexicon)) {
+      ways.push([first, { ...rest, prefixPenalty: PENALTIES.unfinishedPart }]);
+    } else if (maxCount > 2) {
+      ways.push(...partsOf(rest.text, lexicon, maxCount - 1).map((parts) => [first, ...parts]));
+    }
   }
-  return found;
+  return ways;
+}
+
+/** A real word is only ever cut into two whole words. */
+function split({ text, slips }: QueryWord, lexicon: Lexicon): Rewording[] {
+  if (text.length > PARTS.maxTotalLength) return [];
+  const forSplit = slips > 0 ? PENALTIES.split : PENALTIES.splitOfWord;
+  return partsOf(text, lexicon, slips > 0 ? PARTS.maxCount : 2)
+    .flatMap((parts) => combine(parts, synonymsAt))
+    .map(({ words, penalty }) => ({ length: 1, words, penalty: penalty + forSplit }));
+}
+
+function asFruit(typed: QueryWord[]): Rewording[] {
+  return typed.length > 1 && FRUITS.has(typed[0].text)
+    ? [{ length: 1, words: [wholeWord('fruit')], penalty: 0 }]
+    : [];
+}
+
+/** The cheapest ways through the words, taking each as it is or reworded. */
+function combine(typed: QueryWord[], rewordingsAt: (rest: QueryWord[]) => Rewording[]): Reading[] {
+  const readingsFrom: Reading[][] = [];
+  readingsFrom[typed.length] = [{ words: [], penalty: 0 }];
+  for (let at = typed.length - 1; at >= 0; at--) {
+    const asTyped = { length: 1, words: [typed[at]], penalty: 0 };
+    readingsFrom[at] = [asTyped, ...rewordingsAt(typed.slice(at))]
+      .flatMap(({ length, words, penalty }) =>
+        readingsFrom[at + length].map((tail) => ({
+          words: words
+            .filter(({ stem }) => !tail.words.some((word) => word.stem === stem))
+            .concat(tail.words),
+          penalty: penalty + tail.penalty,
+        })),
+      )
+      .sort((a, b) => a.penalty - b.penalty)
+      .slice(0, MAX_READINGS);
+  }
+  return readingsFrom[0];
 }
 
 /**
@@ -105,26 +93,15 @@ function split({ text, mayBeSlip }: QueryWord, lexicon: Lexicon): Rewording[] {
 export function readingsOf(query: string, lexicon: Lexicon, isLenient = false): Reading[] {
   const typed = typedWords(query, lexicon, isLenient);
   if (typed.length === 0) return [];
-
-  const readingsFrom: Reading[][] = [];
-  readingsFrom[typed.length] = [{ words: [], penalty: 0 }];
-  for (let at = typed.length - 1; at >= 0; at--) {
-    const rest = typed.slice(at);
-    readingsFrom[at] = [
-      { length: 1, words: [typed[at]], penalty: 0 },
-      ...synonymsAt(rest),
-      ...joined(rest, lexicon),
-      ...split(typed[at], lexicon),
-    ]
-      .flatMap(({ length, words, penalty }) =>
-        readingsFrom[at + length].map((tail) => ({
-          words: [...words, ...tail.words],
-          penalty: penalty + tail.penalty,
-        })),
-      )
-      .sort((a, b) => a.penalty - b.penalty)
-      .slice(0, MAX_READINGS);
-  }
   const meanings = typed.length === 1 ? meaningsOf(typed[0]) : [];
-  return [...readingsFrom[0], ...meanings.map((words) => ({ words, penalty: 0, isMeaning: true }))];
+  return [
+    ...combine(typed, (rest) =>
+      synonymsAt(rest).concat(
+        joined(rest, lexicon),
+        split(rest[0], lexicon),
+        isLenient ? asFruit(rest) : [],
+      ),
+    ),
+    ...meanings.map((words) => ({ words, penalty: 0, isMeaning: true })),
+  ];
 }

@@ -11,8 +11,8 @@ export type Lexicon = {
   terms: number[];
   /** For each word, a bit for each letter in it. */
   letters: number[];
-  /** For each term, where its postings start. */
-  starts: number[];
+  /** For each term, how many names have it. */
+  uses: number[];
 };
 
 export type NameTable = {
@@ -22,8 +22,11 @@ export type NameTable = {
   headSizes: number[];
 };
 
-/** A posting packs a name's number, the word's gain and two flags. A term's best come first. */
-export type SearchIndex = { lexicon: Lexicon; names: NameTable; postings: number[] };
+/**
+ * `postings` has a list for each term, best first. A posting packs a name's number, the word's gain
+ * and two flags into one integer.
+ */
+export type SearchIndex = { lexicon: Lexicon; names: NameTable; postings: number[][] };
 
 export const POSTING = {
   headFlag: 1,
@@ -79,13 +82,11 @@ export function buildIndex(indexed: readonly IndexedName[]): SearchIndex {
     });
   });
 
-  const postings: number[] = [];
-  const starts = [0];
-  for (const list of lists) {
-    for (const { posting } of list.sort((a, b) => b.score - a.score)) postings.push(posting);
-    starts.push(postings.length);
-  }
+  const postings = lists.map((list) =>
+    list.sort((a, b) => b.score - a.score).map(({ posting }) => posting),
+  );
+  const uses = lists.map((list) => list.length);
   const words = [...termOf.keys()].sort();
   const terms = words.map((word) => termOf.get(word)!);
-  return { lexicon: { words, terms, letters: words.map(letterBits), starts }, names, postings };
+  return { lexicon: { words, terms, letters: words.map(letterBits), uses }, names, postings };
 }

@@ -17,22 +17,24 @@ function lightened(word: NameWord): NameWord {
   return { text: word.text, role: word.role, cost: lighten(word.cost), gain: lighten(word.gain) };
 }
 
-const matchers = new WeakMap<readonly Named[], Matcher>();
-
-/** Indexes a list on first use, and keeps the index for as long as the list lives. */
-export function matcherFor(items: readonly Named[]): Matcher {
-  let matcher = matchers.get(items);
-  if (!matcher) {
-    const names = items.map(({ name, brand }, food) => ({
-      food,
-      words: [...nameWords(name), ...(brand ? asideWords(brand) : [])].map(lightened),
-      prior: OWN_PRIOR,
-    }));
-    matcher = createMatcher(buildIndex(names));
-    matchers.set(items, matcher);
-  }
-  return matcher;
+/** Gives the matcher for a list, and indexes it again only when its names have changed. */
+export function createListIndexer(): (items: readonly Named[]) => Matcher {
+  let last: { key: string; matcher: Matcher } | undefined;
+  return (items) => {
+    const key = items.map(({ name, brand }) => `${name}\t${brand ?? ''}\n`).join('');
+    if (last?.key !== key) {
+      const names = items.map(({ name, brand }, food) => ({
+        food,
+        words: [...nameWords(name), ...(brand ? asideWords(brand) : [])].map(lightened),
+        prior: OWN_PRIOR,
+      }));
+      last = { key, matcher: createMatcher(buildIndex(names)) };
+    }
+    return last.matcher;
+  };
 }
+
+const matcherFor = createListIndexer();
 
 export function filterNamed<T extends Named>(items: T[], query: string, lexicon: Lexicon): T[] {
   const found = new Set(readingsOf(query, lexicon).flatMap(matcherFor(items)).map(foodOf));

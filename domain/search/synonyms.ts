@@ -11,7 +11,7 @@ const PENALTIES = { same: 3, also: 12 };
 const MIN_PREFIX = 4;
 
 export function wholeWord(text: string): QueryWord {
-  return { text, stem: stemOf(text), prefixPenalty: null, mayBeSlip: false, skipPenalty: null };
+  return { text, stem: stemOf(text), prefixPenalty: null, slips: 0, skipPenalty: null };
 }
 
 const linesOf = (table: string) => table.trim().split('\n');
@@ -24,9 +24,15 @@ function oneWayRules(table: string): Rule[] {
     .map(([from, ...to]) => ({ from, to, penalty: PENALTIES.also }));
 }
 
-let parsed: { byInitial: Record<string, Rule[] | undefined>; meanings: Rule[] } | undefined;
+type Vocabulary = {
+  byInitial: Record<string, Rule[] | undefined>;
+  meanings: Rule[];
+  stems: Set<string>;
+};
 
-export function loadVocabulary(): NonNullable<typeof parsed> {
+let parsed: Vocabulary | undefined;
+
+export function loadVocabulary(): Vocabulary {
   if (parsed) return parsed;
   const sameRules = linesOf(SAME)
     .map(phrasesOf)
@@ -37,9 +43,10 @@ export function loadVocabulary(): NonNullable<typeof parsed> {
         penalty: PENALTIES.same,
       })),
     );
-  parsed = { byInitial: {}, meanings: oneWayRules(MEANINGS) };
+  parsed = { byInitial: {}, meanings: oneWayRules(MEANINGS), stems: new Set() };
   for (const rule of [...sameRules, ...oneWayRules(ALSO)]) {
     (parsed.byInitial[rule.from[0].text[0]] ??= []).push(rule);
+    for (const { stem } of rule.from) parsed.stems.add(stem);
   }
   return parsed;
 }
@@ -51,7 +58,7 @@ function guessPenalty(typed: QueryWord, word: QueryWord, isAlone: boolean): numb
   if (word.text.startsWith(typed.text)) {
     return isAlone && typed.text.length < MIN_PREFIX ? null : typed.prefixPenalty;
   }
-  return typed.mayBeSlip ? slipPenalty(typed.text, word.text) : null;
+  return typed.slips > 0 ? slipPenalty(typed, word.text) : null;
 }
 
 /** The vocabulary's rewordings of the phrases that start at the first of `typed`. */

@@ -100,7 +100,9 @@ beefburger: hamburger, beef burger
 banger: sausage
 eggy bread: french toast
 granary: malted wheat
-wrap: tortilla
+wrap: wrap sandwich, tortilla
+wholegrain: whole wheat
+whole grain: whole wheat
 tortilla wrap: flour tortilla
 plain flour: all purpose flour
 caster sugar: granulated sugar
@@ -110,6 +112,9 @@ pain chocolat: chocolate croissant
 jello: gelatin dessert
 jell o: gelatin dessert
 semi skimmed: reduced fat
+half fat: reduced fat
+zero sugar: diet
+sugar free: diet
 full fat: whole
 full cream: whole
 lite: light
@@ -122,6 +127,9 @@ hard boiled: boiled
 soft boiled: boiled
 natural: plain
 rolled oats: oats
+porridge oats: oats
+overnight oats: oatmeal
+steel cut oats: oatmeal, oats
 veg: vegetable
 veggie: vegetable, vegetarian
 vegetarian: meatless
@@ -133,6 +141,22 @@ garden pea: green pea
 petit pois: green pea
 garbanzo bean: chickpea
 chana: chickpea
+zucchini: green summer squash
+courgette: green summer squash
+baby potato: new potato
+passata: tomato puree
+tofu: soybean curd
+cashew nut: cashew
+milkshake: shake
+powdered milk: dry milk
+milk powder: dry milk
+table sugar: granulated sugar
+dextrose: glucose
+skyr: nonfat greek yogurt
+frittata: omelet
+chicken parmesan: chicken parmigiana
+loaf: bread
+teacake: currant bun
 coriander: cilantro
 satsuma: tangerine
 mandarin: tangerine
@@ -143,6 +167,8 @@ mayo: mayonnaise
 catsup: ketchup
 mac: macaroni
 spag bol: spaghetti bolognese
+spaghetti: pasta
+macaroni: pasta
 penne: pasta
 fusilli: pasta
 rigatoni: pasta
@@ -151,6 +177,15 @@ linguine: pasta
 fettuccine: pasta
 tagliatelle: pasta
 orzo: pasta
+udon: noodles
+udon noodles: noodles
+instant noodles: ramen noodles
+pot noodle: pot savouries made up
+alfredo: cream sauce
+margherita: cheese tomato
+stir fry: stir fried
+dim sum: dumpling steamed
+shawarma: doner kebab
 gyoza: pot sticker
 pb: peanut butter
 pbj: peanut butter jelly sandwich
@@ -169,19 +204,69 @@ decaf: decaffeinated
 americano: brewed coffee
 black coffee: brewed coffee
 flat white: latte
+cafe: coffee
+caffe: coffee
+matcha: green tea
+slushie: slush
+newton: bar
+philly cheesesteak: cheese steak sandwich
+philadelphia: cream cheese
 lager: beer
 ale: beer
 prosecco: sparkling wine
 cava: sparkling wine
 marmite: yeast extract
 weetabix: wheat biscuits cereal
+coco pops: cocoa krispies
+frosties: frosted flakes
+ribena: blackcurrant squash
+cordial: squash drink
+orange squash: squash drink
+stout: beer
+guinness: beer
+ipa: beer
+victoria sponge: jam sponge cake
+custard cream: cream sandwich biscuit
+bourbon biscuit: cream sandwich biscuit
+hobnob: oat biscuit
+rich tea: semi sweet biscuit
+jelly babies: gummy candy
+wine gums: fruit gums
+haribo: gummy candy
+chocolate bar: chocolate candy
+candy bar: chocolate candy
+ready salted: salted
+salt vinegar: other flavored
+cheese onion: cheese flavored
+white coffee: milk coffee
 `;
 
-/** Words whose meaning depends on the country. Typed alone, they show each meaning at the top. */
+/** The tables often say "fruit" where people name one: blueberry pancakes. */
+export const FRUITS: ReadonlySet<string> = new Set(
+  `apple apricot banana berry blackberry blackcurrant blueberry cherry cranberry lemon mango orange
+  peach pear pineapple plum raspberry strawberry`.split(/\s+/),
+);
+
+/** Words with more than one everyday meaning. Typed alone, they show each meaning at the top. */
 export const MEANINGS = `
 chips: potato chips, french fries
 biscuit: biscuit, cookie
 jelly: jelly, gelatin dessert
-squash: winter squash, summer squash, squash drink diluted
+squash: winter squash, summer squash, fruit squash drink
 cider: apple cider, hard cider
+wrap: flour tortilla, sandwich wrap
 `;
+
+/**
+ * Words that people type, the tables mostly leave out, and the carbohydrate hardly depends on. No
+ * other word is ever dropped: "sugar free mints" must not find mints.
+ */
+export const OPTIONAL: ReadonlySet<string> = new Set(
+  `small medium large half one two three slice slices sliced chopped diced grated piece pieces cup
+  glass bowl mug pint can bottle bag packet portion serving scoop handful spoon teaspoon tablespoon
+  tsp tbsp percent plain regular normal homemade organic ripe seedless boneless skinless takeaway
+  takeout birthday tesco asda aldi lidl sainsburys waitrose morrisons walmart costco starbucks
+  greggs heinz kelloggs quaker walkers lays cadbury cadburys mcvities warburtons hovis`.split(
+    /\s+/,
+  ),
+);

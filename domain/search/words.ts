@@ -5,7 +5,10 @@ export const LINKS: ReadonlySet<string> = new Set(
   'a an and or of the with in on from to for as at by de du la le au aux al en n'.split(' '),
 );
 
-/** Lower-case words without accents or apostrophes, in any script. */
+/** Chinese and Japanese have no spaces, so each character is taken as a word. */
+const UNSPACED = /[\u3040-\u30ff\u4e00-\u9fff]/g;
+
+/** Lower-case words without accents or apostrophes, in any script. An emoji is a word too. */
 export function splitWords(text: string): string[] {
   return (
     text
@@ -14,7 +17,8 @@ export function splitWords(text: string): string[] {
       .replace(/[\u0300-\u036f'’]/g, '')
       .replaceAll('œ', 'oe')
       .replace(/\b(\w) ?& ?(\w)(?=s?\b)/g, '$1$2')
-      .match(/\d+(\.\d+)?|[\p{L}\p{M}]+/gu) ?? []
+      .replace(UNSPACED, ' $& ')
+      .match(/\d+(\.\d+)?|[\p{L}\p{M}]+|[\u{1f300}-\u{1faff}]/gu) ?? []
   );
 }
 
@@ -22,9 +26,4 @@ export function splitWords(text: string): string[] {
 export function stemOf(word: string): string {
   const singular = word.length > 3 && word.endsWith('s') ? pluralize.singular(word) : word;
   return singular.length > 4 ? singular.replace(/(ie|y)$/, 'i').replace(/che$/, 'ch') : singular;
-}
-
-/** A set of stems, from words separated by white space. */
-export function stemSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/).map(stemOf));
 }

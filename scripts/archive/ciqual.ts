@@ -10,6 +10,7 @@ export function readCiqual(folder: string): TableFood[] {
   return readCsv(folder, 'fr-ciqual/foods.csv').map((row) => ({
     id: `ciqual:${row.alim_code}`,
     name: row.name_en,
+    state: null,
     figures: {
       kcal: figure(row.energy_kcal),
       carbs: figure(row.carbohydrate_available_g),

@@ -34,6 +34,8 @@ export function readCofid(folder: string): TableFood[] {
     return {
       id: `cofid:${code}`,
       name: row.name,
+      state:
+        row.group_code === 'AA' || /^(Porridge oats|Pot savouries)/.test(row.name) ? 'dry' : null,
       figures: {
         kcal: figure(row.energy_kcal),
         ...byWeight(row),
@@ -47,7 +49,7 @@ export function readCofid(folder: string): TableFood[] {
       usLabelCarbs: null,
       portions: [],
       usualGrams: null,
-      isAlcohol: false,
+      isAlcohol: row.group_code.startsWith('P') && (figure(row.alcohol_g) ?? 0) >= 1,
       flaw: flawOf(row),
       otherNames: [],
       isGeneric: /\baverage\b/.test(row.name),

@@ -1,6 +1,6 @@
 import { byNutrient, nutrientsSchema } from '@/domain/nutrients';
 import { groupBy } from '@/scripts/archive/group-by';
-import { plainName } from '@/scripts/archive/names';
+import { plainName, withState } from '@/scripts/archive/names';
 import { plainPortions } from '@/scripts/archive/portions';
 import { round } from '@/scripts/archive/round';
 import type { ArchiveFood, TableFood } from '@/scripts/archive/table-food';
@@ -10,17 +10,24 @@ export type Omission = { id: string; name: string; reason: string };
 /** Rows of one name that differ by more than this disagree about the food itself. */
 const AGREEMENT_GRAMS = 5;
 
-const SUGAR_SUBSTITUTE = /^(sugar substitute|sweeteners?\b(?!.*(agave|fructose)))/i;
-const SUGAR_FREE = /sugar.?free|sugarless|dietetic|diabetic|sorbitol/i;
+const SUGAR_SUBSTITUTE = /^(?!.*agave)(sugar substitute|(\w+ )?sweeteners?\b)/i;
+const SUGAR_FREE =
+  /sugar.?free|sugarless|no sugar|low sugar|low carb|special dietary|dietetic|diabetic|sorbitol/i;
 const SWEETS = /\b(cand(y|ies)|sweets|gum|cookies?|biscuits?|mints?)\b|^chocolate,/i;
+const SWEETENED = /ice cream|frozen novelties|^(jams?|jellies|syrups?)\b/i;
+
+/** Sugar-free ice cream, jam and syrup have little starch, so more than this is polyols. */
+const MAX_UNEXPLAINED_GRAMS = 8;
+
 const ALCOHOL_FREE = /non-?alcoholic|alcohol.free|without alcohol/i;
 
-function flawOf({ figures, flaw, name }: TableFood): string | null {
+function flawOf({ figures, flaw, name, otherNames }: TableFood): string | null {
   if (figures.carbs === null) return 'no carbohydrate value';
-  if (SUGAR_SUBSTITUTE.test(name) || (SUGAR_FREE.test(name) && SWEETS.test(name))) {
-    return 'polyols or filler';
-  }
-  return flaw;
+  const isUnexplained = figures.carbs - (figures.sugars ?? 0) > MAX_UNEXPLAINED_GRAMS;
+  const isSugarFree =
+    SUGAR_FREE.test(name) || otherNames.some((note) => note.trim() === 'sugar free');
+  const hasPolyols = isSugarFree && (SWEETS.test(name) || (SWEETENED.test(name) && isUnexplained));
+  return hasPolyols || SUGAR_SUBSTITUTE.test(name) ? 'polyols or filler' : flaw;
 }
 
 function toArchiveFood(row: TableFood): ArchiveFood {
@@ -30,7 +37,7 @@ function toArchiveFood(row: TableFood): ArchiveFood {
   return {
     ...row,
     source: 'archive',
-    name: plainName(row.name),
+    name: withState(plainName(row.name), row.state),
     brand: null,
     nutrients,
     portions: plainPortions(row),

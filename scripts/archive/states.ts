@@ -12,9 +12,10 @@ const UNCOOKED = ['raw', 'uncooked', 'dry', 'dried'];
 const UNREADY =
   /^(dry|powder|powdered|unprepared|dehydrated|concentrate|undiluted|condensed|dough|unheated)$/;
 const STARCHY = /^(sweet potato|potato|plantain|cassava|yam|taro)(e?s)?,/i;
-const DRY_GOODS = /\b(rice|pasta|noodles|oats?|quinoa|couscous|barley|bulgur|millet|semolina)\b/i;
+const DRY_GOODS =
+  /\b(rice|pasta|noodles|oats?|quinoa|couscous|barley|bulgur|millet|semolina|lentils?|mature seeds|dried, raw)\b/i;
 
-const priced = (word: NameWord, cost: number): NameWord => ({
+export const priced = (word: NameWord, cost: number): NameWord => ({
   ...word,
   cost: word.cost === 0 ? 0 : cost,
   gain: cost,
@@ -34,7 +35,8 @@ export function withStates(words: NameWord[], food: ArchiveFood): NameWord[] {
 
   if (isCooked) {
     const repriced = words.map((word) => {
-      if (!isDetail(word) || !needsCooking) return word;
+      if (!isDetail(word)) return word;
+      if (!needsCooking) return word.text === 'cooked' ? priced(word, COSTS.detail) : word;
       if (UNCOOKED.includes(word.text)) return { ...word, cost: 0, gain: -COSTS.ingredient };
       return METHODS.test(word.text) ? priced(word, METHOD_COST) : word;
     });
@@ -45,10 +47,12 @@ export function withStates(words: NameWord[], food: ArchiveFood): NameWord[] {
   const isState = (word: NameWord) =>
     isDetail(word) && (UNREADY.test(word.text) || (needsCooking && UNCOOKED.includes(word.text)));
   const states = words.filter(isState).map(({ text }) => text);
+  if (/^(?!.*powder).*not reconstituted/.test(food.name)) states.push('dry', 'powder');
   if (states.length === 0) return words;
-  if (needsCooking) states.push('raw', 'uncooked');
-  if (DRY_GOODS.test(food.name) || /\bdr(y|ied)\b|mature seeds/.test(food.name)) {
-    states.push('dry', 'dried');
+  if (needsCooking && DRY_GOODS.test(food.name) && !/fresh|sprouted/.test(food.name)) {
+    states.push(...UNCOOKED);
+  } else if (states.includes('raw')) {
+    states.push('uncooked');
   }
   return [
     ...words.filter((word) => !isState(word)),

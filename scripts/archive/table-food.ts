@@ -18,6 +18,8 @@ export type SearchHints = {
 export type TableFood = SearchHints & {
   id: string;
   name: string;
+  /** The state that the row's group implies, whether or not its name says so. */
+  state: 'cooked' | 'dry' | null;
   figures: Record<NutrientKey, number | null>;
   usLabelCarbs: number | null;
   portions: TablePortion[];

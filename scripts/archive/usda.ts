@@ -32,6 +32,13 @@ function fnddsPortion(row: CsvRow): TablePortion {
   return { seq: Number(row.seq), amount: Number(amount), measure, grams: Number(row.grams) };
 }
 
+/** The survey lists grains and pulses as eaten, often under a bare name such as "Millet". */
+function isCookedStaple({ description, wweia_code }: CsvRow): boolean {
+  return (
+    wweia_code.startsWith('400') || (wweia_code === '2802' && /NFS|from dried/.test(description))
+  );
+}
+
 export function readFndds(folder: string): TableFood[] {
   const portionRows = groupBy(readCsv(folder, 'usda-fndds/portions.csv'), (row) => row.food_code);
   return readCsv(folder, 'usda-fndds/foods.csv').map((row) => {
@@ -39,6 +46,7 @@ export function readFndds(folder: string): TableFood[] {
     return {
       id: `fndds:${row.food_code}`,
       name: row.description,
+      state: isCookedStaple(row) ? 'cooked' : null,
       ...usdaFigures(row),
       portions,
       usualGrams: portions.find((p) => p.measure === 'Quantity not specified')?.grams || null,
@@ -56,6 +64,7 @@ export function readSrLegacy(folder: string): TableFood[] {
   return readCsv(folder, 'usda-sr-legacy/foods.csv').map((row) => ({
     id: `sr:${row.ndb_no}`,
     name: row.description,
+    state: row.group === 'Cereal Grains and Pasta' ? 'dry' : null,
     ...usdaFigures(row),
     portions: (portionRows.get(row.ndb_no) ?? []).map(({ seq, amount, measure, grams }) => ({
       seq: Number(seq),
