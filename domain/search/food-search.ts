@@ -35,7 +35,10 @@ type Result = { id: string; score: number };
 const MAX_RESULTS = 50;
 const MAX_CANDIDATES = 70;
 const TWIN_PENALTY = 12;
-const BOOSTS = { favourite: 40, firstUse: 25, doubledUse: 6, max: 80 };
+const BOOSTS = { favourite: 60, firstUse: 30, doubledUse: 8, max: 100 };
+
+/** A best match under this is a guess, such as a slip, and need not stay ahead of personal foods. */
+const SURE_SCORE = 15;
 
 const matcherFor = createListIndexer();
 
@@ -50,11 +53,11 @@ function boostsOf({ favouriteIds, useCounts }: PersonalFoods): Map<string, numbe
 }
 
 /** A personal food passes the best match only if the query names it: banana bread is no banana. */
-function personalScore(hit: Hit, boost: number, best: Hit | undefined): number {
+function personalScore(hit: Hit, boost: number, ceiling: number): number {
   const score = scoreOf(hit) + boost;
-  if (best === undefined || isNamed(hit) || !isNamed(best) || score < scoreOf(best)) return score;
-  // Just under the best, and still in order among themselves.
-  return scoreOf(best) - 1 / (2 + score - scoreOf(best));
+  if (isNamed(hit) || score < ceiling) return score;
+  // Just under the ceiling, and still in order among themselves.
+  return ceiling - 1 / (2 + score - ceiling);
 }
 
 /** The scores of the best foods by position, each lowered for every twin that is ahead of it. */
@@ -105,7 +108,8 @@ function createRanker(archive: Archive, personal: PersonalFoods): (query: string
 
   return (query) => {
     const { hits, ownHits, meanings } = matchQuery(query, archive, matchOwn);
-    const best = hits.length > 0 ? hits[0] : undefined;
+    const isSure = hits.length > 0 && isNamed(hits[0]) && scoreOf(hits[0]) >= SURE_SCORE;
+const ceiling = isSure ? scoreOf(hits[0]) : Infinity;
     const scores = leadingScores(hits, twins);
     const raise = (hit: Hit, score: number) =>
       scores.set(foodOf(hit), Math.max(score, scores.get(foodOf(hit)) ?? score));
@@ -114,7 +118,7 @@ function createRanker(archive: Archive, personal: PersonalFoods): (query: string
     if (boosts.size > 0) {
       for (const hit of hits) {
         const boost = archiveBoosts[foodOf(hit)];
-        if (boost > 0) raise(hit, personalScore(hit, boost, best));
+        if (boost > 0) raise(hit, personalScore(hit, boost, ceiling));
       }
     }
 
@@ -122,7 +126,7 @@ function createRanker(archive: Archive, personal: PersonalFoods): (query: string
     scores.forEach((score, food) => results.push({ id: ids[food], score }));
     for (const hit of ownHits) {
       const { id } = customFoods[foodOf(hit)];
-      results.push({ id, score: personalScore(hit, boosts.get(id) ?? 0, best) });
+      results.push({ id, score: personalScore(hit, boosts.get(id) ?? 0, ceiling) });
     }
     const ranked = new Set(results.sort((a, b) => b.score - a.score).map(({ id }) => id));
     return [...ranked].slice(0, MAX_RESULTS).map((id) => customById.get(id) ?? archive.food(id)!);
