@@ -109,7 +109,7 @@ function createRanker(archive: Archive, personal: PersonalFoods): (query: string
   return (query) => {
     const { hits, ownHits, meanings } = matchQuery(query, archive, matchOwn);
     const isSure = hits.length > 0 && isNamed(hits[0]) && scoreOf(hits[0]) >= SURE_SCORE;
-const ceiling = isSure ? scoreOf(hits[0]) : Infinity;
+    const ceiling = isSure ? scoreOf(hits[0]) : Infinity;
     const scores = leadingScores(hits, twins);
     const raise = (hit: Hit, score: number) =>
       scores.set(foodOf(hit), Math.max(score, scores.get(foodOf(hit)) ?? score));

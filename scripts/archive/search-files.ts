@@ -23,7 +23,7 @@ const SPECIALIST =
 const VAGUE = /^[^,]*, \w+ or \w+,/;
 const BRANDED = /\([A-Z][^)]*\)$|\b(?!UHT)[A-Z]{3}/;
 
-const EVERYDAY = { count: 40, minCarbs: 4 };
+const EVERYDAY = { count: 40, minPortionCarbs: 10 };
 
 const headWords = (words: NameWord[]) => words.filter(({ role }) => role !== 'detail');
 
@@ -58,8 +58,15 @@ function firstPositions(keys: string[]): number[] {
 
 /** The most reported foods that have carbohydrate to count, one of each sort. */
 function everydayIds(foods: ArchiveFood[], survey: Survey): string[] {
+  const portionCarbs = ({ nutrients, portions }: ArchiveFood) =>
+    (nutrients.carbs * (portions[0]?.grams ?? 0)) / 100;
   const ranked = foods
-    .filter((food) => food.nutrients.carbs >= EVERYDAY.minCarbs && !food.isBabyFood)
+    .filter(
+      (food) =>
+        portionCarbs(food) >= EVERYDAY.minPortionCarbs &&
+        !food.isBabyFood &&
+        !BRANDED.test(food.name),
+    )
     .sort((a, b) => survey.reportsOfFood(b.id) - survey.reportsOfFood(a.id));
   const firsts = firstPositions(ranked.map((food) => keyOf(headWords(ownWords(food)))));
   return ranked
