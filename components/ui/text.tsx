@@ -29,6 +29,8 @@ export function Text({
   const color = useTheme()[colour ?? USUAL_COLOURS[variant] ?? 'heading'];
   return (
     <NativeText
+      // A title is large already, and at twice its size its words would break.
+      maxFontSizeMultiplier={variant === 'title' ? 1.5 : undefined}
       {...props}
       style={[
         styles.text,
