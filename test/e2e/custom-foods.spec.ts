@@ -1,5 +1,6 @@
 import { expect, test } from '@/test/e2e/fixtures';
 import { expectDose } from '@/test/helpers/app';
+import { chooseBackup, confirm, downloadBackup, openBackup } from '@/test/helpers/backup';
 import { fillAll, logAmount, openEditor, saveToCard, startFood } from '@/test/helpers/own-foods';
 import { setPremium } from '@/test/helpers/premium';
 
@@ -146,4 +147,26 @@ test('B6: after a lapse a custom food is logged but not edited', async ({ app, p
   await expectDose(app.doses('Lunch'), 60, 6);
   await page.goto('/recipe');
   await expect(app.button('Restore purchases')).toBeVisible();
+});
+
+test('My foods holds 600 foods and states an unreadable one', async ({ app, page }) => {
+  await logFlapjack(app);
+  await openBackup(app);
+  const backup = JSON.parse(await downloadBackup(app));
+  const table = backup.tables.customFoods;
+  const [cells] = table.rows;
+  const row = (fields) => table.columns.map((column, at) => fields[column] ?? cells[at]);
+  table.rows = Array.from({ length: 600 }, (_, n) =>
+    row({ id: `custom:${n}`, name: n ? `Bake ${n}` : 'Zabaglione' }),
+  );
+  table.unreadable = [row({ definition: '{' })];
+  await chooseBackup(app, JSON.stringify(backup));
+  await confirm(app);
+
+  await page.goto('/my-foods');
+  await expect(app.text('600 foods')).toBeVisible();
+  await expect(app.text('1 of your foods could not be read')).toBeVisible();
+  expect(await app.part('food').count()).toBeLessThan(100);
+  await app.search('zaba');
+  await expect(app.part('food')).toHaveText([/Zabaglione/]);
 });
