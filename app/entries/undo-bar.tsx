@@ -35,7 +35,12 @@ function Offer({ undo }: { undo: NonNullable<DataState['undo']> }): ReactNode {
     <View aria-live="polite" role="status" style={{ backgroundColor: theme.successWash }}>
       <SaveFailure hasFailed={action.hasFailed} />
       <Row gap={0} style={styles.row}>
-        <Text colour="heading" numberOfLines={1} style={styles.message} variant="label">
+        <Text
+          colour="heading"
+          ellipsizeMode="middle"
+          numberOfLines={1}
+          style={styles.message}
+          variant="label">
           {undo.message}
         </Text>
         <Button
