@@ -55,8 +55,20 @@ const SLIPS: Rewrite[] = [
   [/^Potato chips(?=, (\w+ cut|oven ready|microwave|homemade|fried in))/, 'Potato chips (fries)'],
 ];
 
+/** Survey rows whose figure includes sugar that their name does not mention. */
+const HIDDEN_SUGAR: Rewrite[] = [
+  [/^Tea, hot, with milk$/, 'Tea, chai latte, sweetened'],
+  [
+    /^(Coffee, (Turkish|Cuban|cafe con leche|bottled\/canned)|Tea, iced, bottled, (black|green))(, decaffeinated)?$/,
+    '$&, sweetened',
+  ],
+  [/^(Yogurt.*), NS as to type of milk or flavor$/, '$1, sweetened'],
+  [/^Yogurt, NFS$/, 'Yogurt, average of plain and sweetened'],
+];
+
 const RULES = [
   ...SLIPS,
+  ...HIDDEN_SUGAR,
   ...SURVEY_SHORTHAND,
   ...PROGRAMME_NOTES,
   ...GROUP_PREFIXES,
