@@ -97,6 +97,11 @@ export function usualAmount(food: Food, last: Amount | null): Amount {
   return portion ? inPortions(portion, 1) : inGrams(PLAIN_GRAMS);
 }
 
+/** A serving that is about to be logged again, with any correction made to its food since. */
+export function renewed<T extends Serving>(serving: T, food: Food | undefined): T {
+  return food ? { ...serving, ...snapshotOf(food), ...usualAmount(food, serving) } : serving;
+}
+
 /** The portions to edit an entry with. Its own keeps the weight that it was logged at. */
 export function portionsFor(logged: Amount, food: Food | null): Portion[] {
   const isComparable = food && !isPortionsOnly(food) && !isUnweighed(logged);

@@ -10,7 +10,7 @@ import { Page } from '@/components/ui/page';
 import { ConfirmSheet } from '@/components/ui/sheet';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Switch } from '@/components/ui/switch';
-import { fullName, snapshotOf, usualAmount } from '@/domain/amount-input';
+import { fullName } from '@/domain/amount-input';
 import { type CustomFood, customFoodOf, type FoodDraft } from '@/domain/custom-food';
 import type { Form } from '@/hooks/use-form';
 import { useStores } from '@/hooks/use-stores';
@@ -24,7 +24,7 @@ export type EditorProps = { food: CustomFood | null; params: NonNullable<Routes[
 export function useSaveFood({ food, params }: EditorProps): (draft: FoodDraft) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const { data, pantry, plate } = useStores();
+  const { data, pantry } = useStores();
   const isSaved = useRef(false);
 
   return async (draft) => {
@@ -33,13 +33,6 @@ export function useSaveFood({ food, params }: EditorProps): (draft: FoodDraft) =
     const saved = customFoodOf(draft, identity, t('label.servingWord'));
     await pantry.saveFood(saved);
     isSaved.current = true;
-
-    // A ticked food is not an entry yet, so it must not be dosed at the figures just corrected.
-    const ticked = plate.store.getState().items.find(({ id }) => id === saved.id);
-    if (ticked) {
-      const serving = { ...snapshotOf(saved), ...usualAmount(saved, ticked.servings[0]) };
-      plate.put({ id: saved.id, name: fullName(saved), servings: [serving] });
-    }
 
     // Reads run in order, so after this one no screen underneath still offers the old figures.
     await data.read(async () => undefined);
@@ -66,13 +59,12 @@ export function EditorPage({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const { pantry, plate } = useStores();
+  const { pantry } = useStores();
   const [deletion, setDeletion] = useState<'asked' | 'confirmed' | null>(null);
 
   async function remove(id: string): Promise<void> {
     setDeletion('confirmed');
     await pantry.removeFood(id);
-    plate.remove(id);
     // A Food card leads only to the editor of its own food.
     const isOverCard = navigation.getState().routes.at(-2)?.name === 'FoodCard';
     navigation.pop(isOverCard ? 2 : 1);

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DosePreview } from '@/app/entries/dose-preview';
@@ -14,14 +14,21 @@ import { Page } from '@/components/ui/page';
 import { PendingPage } from '@/components/ui/pending-page';
 import { Text } from '@/components/ui/text';
 import { UnreadableNotice } from '@/components/unreadable-notice';
-import { shiftDay } from '@/domain/dates';
+import { type Day, shiftDay } from '@/domain/dates';
 import { servingOf } from '@/domain/entry';
 import { entriesIn, groupByTime } from '@/domain/sittings';
 import { useAction } from '@/hooks/use-action';
-import { useHeld } from '@/hooks/use-held';
-import { useDay } from '@/hooks/use-stored';
+import { useStored } from '@/hooks/use-stored';
 import { useToday } from '@/hooks/use-stores';
 import { dayName } from '@/services/format';
+import type { Sql } from '@/services/ports/storage';
+import { readDay, type StoredLog } from '@/services/storage/diary-reads';
+import { readRenewed } from '@/services/storage/food-reads';
+
+async function readCopyable(sql: Sql, date: Day): Promise<StoredLog> {
+  const day = await readDay(sql, date);
+  return { ...day, entries: await readRenewed(sql, day.entries) };
+}
 
 export default function CopySlotScreen({ route: { params } }: ScreenProps<'CopySlot'>): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +38,10 @@ export default function CopySlotScreen({ route: { params } }: ScreenProps<'CopyS
     slot: params.slot,
     date: from === today ? shiftDay(today, 1) : undefined,
   });
-  const day = useHeld(useDay(from), logging.isSaving);
+  const day = useStored(
+    useCallback((sql: Sql) => readCopyable(sql, from), [from]),
+    { isLive: false },
+  );
   const action = useAction();
   const title = t('copy.title', { slot: t(`slots.${params.slot}`) });
 

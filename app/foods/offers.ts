@@ -6,7 +6,12 @@ import { filterFoods } from '@/services/archive';
 import { carbsLine } from '@/services/carbs-line';
 import { formatGrams, servingAmount, servingLine } from '@/services/format';
 import type { Sql } from '@/services/ports/storage';
-import { readFavourites, readRecent, type UsualFood } from '@/services/storage/food-reads';
+import {
+  readFavourites,
+  readRecent,
+  readRenewed,
+  type UsualFood,
+} from '@/services/storage/food-reads';
 import { mealTable } from '@/services/storage/tables';
 import { type PlateItem, plateItemOf } from '@/services/stores/plate';
 
@@ -18,10 +23,14 @@ export type Offer = PlateItem & ({ kind: 'food'; food: Food } | { kind: 'meal'; 
 export type OfferLine = Offer | { kind: 'heading'; id: string };
 
 export async function readAtHand(sql: Sql): Promise<AtHand> {
+  const { items } = await mealTable.select(sql, 'ORDER BY name COLLATE NOCASE');
+  const meals = [];
+  for (const meal of items)
+    meals.push({ ...meal, servings: await readRenewed(sql, meal.servings) });
   return {
     recent: await readRecent(sql),
     favourites: await readFavourites(sql),
-    meals: (await mealTable.select(sql, 'ORDER BY name COLLATE NOCASE')).items,
+    meals,
   };
 }
 

@@ -19,6 +19,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { dayName, formatGrams, servingLine } from '@/services/format';
 import type { Sql } from '@/services/ports/storage';
 import { readLastMeal } from '@/services/storage/diary-reads';
+import { readRenewed } from '@/services/storage/food-reads';
 
 /** On today's empty card: the slot's last meal, logged again with one tap. */
 export function RepeatOffer({ slot }: { slot: Slot }): ReactNode {
@@ -26,7 +27,10 @@ export function RepeatOffer({ slot }: { slot: Slot }): ReactNode {
   const theme = useTheme();
   const today = useToday();
   const meal = useStored(
-    useCallback((sql: Sql) => readLastMeal(sql, slot, today), [slot, today]),
+    useCallback(
+      async (sql: Sql) => readRenewed(sql, await readLastMeal(sql, slot, today)),
+      [slot, today],
+    ),
   ).value;
   const { question, save } = useGuardedSave();
   const action = useAction();

@@ -1,4 +1,5 @@
-import { type Amount, amountSchema, usualAmount } from '@/domain/amount-input';
+import { type Amount, amountSchema, renewed, usualAmount } from '@/domain/amount-input';
+import type { Serving } from '@/domain/entry';
 import { type Food, originOf } from '@/domain/food';
 import { archiveFood } from '@/services/archive';
 import type { Sql } from '@/services/ports/storage';
@@ -32,16 +33,39 @@ export async function readFamiliar(sql: Sql, ids?: string[]): Promise<Map<string
   );
 }
 
+async function readCustomAmong(sql: Sql, foodIds: string[]): Promise<Food[]> {
+  const ids = foodIds.filter((id) => originOf(id) === 'custom');
+  if (ids.length === 0) return [];
+  return (await customFoodTable.select(sql, `WHERE id IN ${placeholders(ids)}`, ids)).items;
+}
+
 /** In the order of `ids`, leaving out foods that no longer exist. */
 export async function readUsualFoods(sql: Sql, ids: string[]): Promise<UsualFood[]> {
   if (ids.length === 0) return [];
-  const custom = await customFoodTable.select(sql, `WHERE id IN ${placeholders(ids)}`, ids);
+  const custom = await readCustomAmong(sql, ids);
   const familiar = await readFamiliar(sql, ids);
   return ids.flatMap((id) => {
     const food =
-      originOf(id) === 'custom' ? custom.items.find((item) => item.id === id) : archiveFood(id);
+      originOf(id) === 'custom' ? custom.find((item) => item.id === id) : archiveFood(id);
     return food ? [{ food, amount: usualAmount(food, familiar.get(id) ?? null) }] : [];
   });
+}
+
+/** Servings to log again. Those of a custom food that still exists get its present figures. */
+export async function readRenewed<T extends Serving>(
+  sql: Sql,
+  servings: readonly T[],
+): Promise<T[]> {
+  const foods = await readCustomAmong(
+    sql,
+    servings.flatMap(({ foodId }) => foodId ?? []),
+  );
+  return servings.map((serving) =>
+    renewed(
+      serving,
+      foods.find(({ id }) => id === serving.foodId),
+    ),
+  );
 }
 
 export async function readRecent(sql: Sql): Promise<UsualFood[]> {

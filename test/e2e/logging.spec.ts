@@ -1,6 +1,6 @@
 import { expect, test } from '@/test/e2e/fixtures';
 import { expectDose, FOOD_F_NAME, YESTERDAY } from '@/test/helpers/app';
-import { fillAll, saveToCard, startFood } from '@/test/helpers/own-foods';
+import { fillAll, logAmount, openEditor, saveToCard, startFood } from '@/test/helpers/own-foods';
 import { setPremium } from '@/test/helpers/premium';
 import { countTaps } from '@/test/helpers/taps';
 
@@ -108,6 +108,24 @@ test.describe('quick logging', { tag: '@logging' }, () => {
     await app.tap('Back');
     await app.tap('Add 1 food');
     await expectDose(app.doses('Breakfast'), 30, 3);
+  });
+
+  test('a repeat uses a corrected food’s new figures', async ({ app, page }) => {
+    await app.setClock('08:00', YESTERDAY);
+    await app.setUp();
+    await setPremium(page, true);
+    await startFood(app);
+    await fillAll(app, { Name: 'Zloaf', 'Carbohydrate per 100 g': '80' });
+    await saveToCard(app);
+    await logAmount(app, '100');
+    await app.setClock('08:00');
+    await openEditor(app, 'Zloaf');
+    await app.field('Carbohydrate per 100 g').fill('8');
+    await saveToCard(app);
+    await logAmount(app, '10');
+    await expect(app.button(/^Repeat/)).toContainText('· 8 g carbs');
+    await app.tap(/^Repeat/);
+    await expectDose(app.doses('Breakfast'), 8, 1);
   });
 
   test('the Food card opens on the amount last used', async ({ app }) => {
