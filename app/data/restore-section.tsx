@@ -9,6 +9,7 @@ import { Button, type ButtonKind } from '@/components/ui/button';
 import { LinkRow } from '@/components/ui/link-row';
 import { NotReady } from '@/components/ui/not-ready';
 import { Notice } from '@/components/ui/notice';
+import { Reveal } from '@/components/ui/page-scroll';
 import { Text } from '@/components/ui/text';
 import { usePorts } from '@/hooks/use-ports';
 import { useStored } from '@/hooks/use-stored';
@@ -20,7 +21,7 @@ import { readReplacement } from '@/services/backup/replace-diary';
 import type { RestorePlan } from '@/services/backup/restore-plan';
 
 type Stage =
-  | { name: 'idle' }
+  | { name: 'idle' | 'checking' }
   | { name: 'refused'; error: BackupError }
   | { name: 'review'; plan: RestorePlan; source: 'file' | 'kept' }
   | { name: 'done'; cause: RestorePlan['cause'] };
@@ -37,7 +38,7 @@ export function RestoreSection({ buttonKind }: { buttonKind?: ButtonKind }): Rea
   async function review(source: 'file' | 'kept', onProgress: Progress): Promise<void> {
     const file = source === 'file' ? await documents.pickFile() : undefined;
     if (file === null) return;
-    setStage({ name: 'idle' });
+    setStage({ name: 'checking' });
     onProgress(0);
     try {
       const plan = await (file ? planFromFile(data, file, onProgress) : planUndo(data, onProgress));
@@ -58,25 +59,12 @@ export function RestoreSection({ buttonKind }: { buttonKind?: ButtonKind }): Rea
           label={t('restore.choose')}
           onPress={() => action.run((onProgress) => review('file', onProgress))}
         />
-        <ActionProgress label={t('restore.checking')} percent={action.percent} />
         {action.hasFailed ? <Notice text={t('common.readFailed')} tone="danger" /> : null}
-        {stage.name === 'refused' ? (
-          <Notice
-            text={t(`restore.problems.${stage.error.reason}`, {
-              limit: MAX_MEGABYTES,
-              place: stage.error.place,
-            })}
-            title={t('restore.refused')}
-            tone="danger"
-          />
-        ) : null}
-        {stage.name === 'done' ? (
-          <Notice
-            text={t('restore.doneText')}
-            title={t(`restore.done.${stage.cause}`)}
-            tone="success"
-          />
-        ) : null}
+        {stage.name === 'idle' ? null : (
+          <Reveal cue={stage}>
+            <Status percent={action.percent} stage={stage} />
+          </Reveal>
+        )}
       </TopicCard>
       {kept.status === 'failed' ? <NotReady state={kept} /> : null}
       {kept.value ? (
@@ -98,5 +86,19 @@ export function RestoreSection({ buttonKind }: { buttonKind?: ButtonKind }): Rea
         />
       ) : null}
     </>
+  );
+}
+
+function Status({ percent, stage }: { percent: number | null; stage: Stage }): ReactNode {
+  const { t } = useTranslation();
+  if (stage.name === 'refused') {
+    const { place, reason } = stage.error;
+    const text = t(`restore.problems.${reason}`, { limit: MAX_MEGABYTES, place });
+    return <Notice text={text} title={t('restore.refused')} tone="danger" />;
+  }
+  return stage.name === 'done' ? (
+    <Notice text={t('restore.doneText')} title={t(`restore.done.${stage.cause}`)} tone="success" />
+  ) : (
+    <ActionProgress label={t('restore.checking')} percent={percent} />
   );
 }

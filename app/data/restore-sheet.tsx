@@ -14,7 +14,7 @@ import { useIsPremium, useSetting, useStores } from '@/hooks/use-stores';
 import { restore } from '@/services/backup';
 import { type Progress, rowCount } from '@/services/backup/format';
 import type { RestorePlan } from '@/services/backup/restore-plan';
-import { formatDate } from '@/services/format';
+import { periodText } from '@/services/report/wording';
 
 /** Says what a restore brings and what it replaces, and carries it out once confirmed. */
 export function RestoreSheet({
@@ -56,8 +56,7 @@ export function RestoreSheet({
         lines={[
           backup.settings.profile?.name,
           tallyText(incoming),
-          period &&
-            t('restore.period', { from: formatDate(period.from), to: formatDate(period.to) }),
+          period && periodText(period),
           after && ratiosText(after),
         ]}
         title={t(`restore.review.${cause}.incoming`, { date: momentText(backup.createdAt) })}
@@ -87,15 +86,13 @@ export function RestoreSheet({
         <Text colour="label">{t(isDroppingKept ? 'restore.dropsKept' : 'restore.canUndo')}</Text>
       ) : null}
       <SaveFailure hasFailed={action.hasFailed} />
-      <Button
-        isBusy={action.isBusy}
-        label={t(`restore.review.${cause}.action`)}
-        onPress={() => action.run(confirm)}
-      />
       {action.isBusy ? (
         <ActionProgress label={t('restore.working')} percent={action.percent} />
       ) : (
-        <Button kind="quiet" label={t('common.cancel')} onPress={onClose} />
+        <>
+          <Button label={t(`restore.review.${cause}.action`)} onPress={() => action.run(confirm)} />
+          <Button kind="quiet" label={t('common.cancel')} onPress={onClose} />
+        </>
       )}
     </Sheet>
   );

@@ -46,6 +46,7 @@ describe('a backup', () => {
     ['as it was made', (text) => text],
     ['with a byte-order mark', (text) => `\uFEFF${text}`],
     ['with CRLF', (text) => text.replaceAll('\n', '\r\n')],
+    ['with an offset in its date', (text) => text.replace('.000Z', '+00:00')],
     ['indented', (text) => JSON.stringify(JSON.parse(text), null, '\t')],
   ])('restores the same diary %s', async (_, resave) => {
     await phone.restore(resave(file));

@@ -59,7 +59,7 @@ const sectionSchema = z.object({
 
 export const backupSchema = z.object({
   version: z.literal(VERSION),
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
   settings: backupSettingsSchema,
   tables: z.record(z.enum(TABLE_NAMES), sectionSchema),
 });

@@ -18,7 +18,7 @@ export const settingsSchema = z.object({
   ratios: ratioSettingsSchema.nullable(),
   reminders: remindersSchema.nullable(),
   entitlement: entitlementSchema.nullable(),
-  lastBackupAt: z.iso.datetime().nullable(),
+  lastBackupAt: z.iso.datetime({ offset: true }).nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -73,7 +73,6 @@ export const data = {
     },
     current: 'It replaces, on this phone',
     nothing: 'No entries',
-    period: '{{from}} to {{to}}',
     moment: '{{date}}, {{time}}',
     ratios: 'Insulin ratio: {{ratios}}',
     counts: {
