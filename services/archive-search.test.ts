@@ -109,6 +109,18 @@ describe('searching the archive', () => {
     }
   });
 
+  it('offers each food of a plate that no row names', () => {
+    expect(
+      search('sausage and mash')
+        .slice(0, 2)
+        .map(({ name }) => name),
+    ).toEqual(['Sausage', 'Potato, mashed']);
+  });
+
+  it('does not take tea with milk for a sweetened latte', () => {
+    expect(search('tea with milk')[0].nutrients.carbs).toBeLessThan(1);
+  });
+
   it('finds a food by its full name', () => {
     const sample = foods.filter((_, at) => at % 10 === 0);
     expect(

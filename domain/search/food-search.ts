@@ -133,11 +133,25 @@ function createRanker(archive: Archive, personal: PersonalFoods): (query: string
   };
 }
 
+const PLATE_LINK = / (?:and|on|&) /i;
+const MAX_PLATE_FOODS = 3;
+
+/** "beans on toast" is no row of any table, so each of its foods is offered in turn. */
+function rankApart(query: string, rank: (query: string) => Food[]): Food[] {
+  const parts = query.trim().split(PLATE_LINK);
+  if (parts.length < 2 || parts.length > MAX_PLATE_FOODS) return [];
+  const lists = parts.map(rank);
+  const depth = Math.min(...lists.map((list) => list.length));
+  const inTurn = lists[0].slice(0, depth).flatMap((_, at) => lists.map((list) => list[at]));
+  return [...new Set(inTurn)].slice(0, MAX_RESULTS);
+}
+
 export function createSearch(archive: Archive, personal: PersonalFoods): (query: string) => Food[] {
   let rank: ReturnType<typeof createRanker> | undefined;
   return (query) => {
     if (query.trim() === '') return archive.catalogue().everyday.map((id) => archive.food(id)!);
     rank ??= createRanker(archive, personal);
-    return rank(query);
+    const foods = rank(query);
+    return foods.length > 0 ? foods : rankApart(query, rank);
   };
 }

@@ -43,9 +43,13 @@ export function scoreWord(index: SearchIndex, tally: Tally, wordPass: WordPass):
   const isFirst = earlier.length === 0;
   const oldestAlive = isFirst ? 0 : pass - 1;
 
-  // One word of a name cannot answer two of the query: "chocolate ch".
+  // One word of a name cannot answer two of the query: "chocolate ch". But an earlier word's slip
+  // does not take away what this one spells exactly: "tutti frutti".
   const spellings = isFirst ? wordPass.spellings : new Map(wordPass.spellings);
-  for (const other of earlier) for (const term of other.keys()) spellings.delete(term);
+  for (const other of earlier)
+    other.forEach((cost, term) => {
+      if (cost === 0 || spellings.get(term) !== 0) spellings.delete(term);
+    });
 
   const found: number[] = [];
   for (const term of spellings.keys()) {

@@ -1,5 +1,3 @@
-import { distance } from 'fastest-levenshtein';
-
 import type { Lexicon } from '@/domain/search/search-index';
 import { positionOf, prefixRange } from '@/domain/search/sorted';
 import type { QueryWord } from '@/domain/search/spellings';
@@ -81,15 +79,6 @@ export function typedWords(query: string, lexicon: Lexicon, isLenient: boolean):
     // A link at the end may be the start of a word: "cheese on", "cheese onion".
     .filter((word, at, all) => !LINKS.has(word) || at === all.length - 1)
     .map((word) => typedWord(word, lexicon, isLenient));
-  // Read as a slip, "tutti" would take the word of the name that "frutti" needs.
-  for (const word of words) {
-    if (
-      word.slips === 1 &&
-      words.some(({ stem }) => distance(stem, word.stem) === 1) &&
-      isKnownWord(word.stem, lexicon)
-    )
-      word.slips = 0;
-  }
   // "2 eggs" is a count and "7 up" is a name.
   if (LEADING_COUNT.test(text)) words[0].skipPenalty = PENALTIES.skip;
   // The last word often says what the food is: "cup of tea", but "peanut butter cup".

@@ -263,7 +263,7 @@ wrap: flour tortilla, sandwich wrap
  */
 export const OPTIONAL: ReadonlySet<string> = new Set(
   `small medium large half one two three slice slices sliced chopped diced grated piece pieces cup
-  glass bowl mug pint can bottle bag packet portion serving scoop handful spoon teaspoon tablespoon
+  glass bowl mug pint can bottle bag box pouch packet portion serving scoop handful spoon teaspoon tablespoon
   tsp tbsp percent plain regular normal homemade organic ripe seedless boneless skinless takeaway
   takeout birthday tesco asda aldi lidl sainsburys waitrose morrisons walmart costco starbucks
   greggs heinz kelloggs quaker walkers lays cadbury cadburys mcvities warburtons hovis`.split(

@@ -86,6 +86,19 @@ function isCredible({ label, grams }: Omit<Portion, 'id'>): boolean {
   return grams >= 0.01 && grams <= limit && share > 0.5 && share < 1.5 && !/yield/i.test(label);
 }
 
+const ON_TAP = /\b(beer|cider)\b/i;
+/** The tables number their own portions from 1. */
+const PINT_SEQ = 0;
+const US_FL_OZ_IN_UK_PINT = 19.215;
+
+function pintOf(foodId: string, fluidOunce: Portion): Portion {
+  return {
+    id: portionId(foodId, PINT_SEQ),
+    label: 'pint (UK)',
+    grams: round(fluidOunce.grams * US_FL_OZ_IN_UK_PINT, 0),
+  };
+}
+
 /** The portions that name one unit of the food as it is, the most ordinary first. */
 export function plainPortions(food: TableFood): Portion[] {
   const portions = food.portions
@@ -99,5 +112,9 @@ export function plainPortions(food: TableFood): Portion[] {
         : [];
     })
     .filter((portion, at, all) => all.findIndex(({ label }) => label === portion.label) === at);
-  return ordinaryFirst(portions, food);
+  return ordinaryFirst(portions, food).flatMap((portion) =>
+    food.isAlcohol && ON_TAP.test(food.name) && portion.label === 'fl oz'
+      ? [pintOf(food.id, portion), portion]
+      : portion,
+  );
 }
