@@ -63,9 +63,15 @@ function sittingRows(sitting: Sitting): Content {
   ];
 }
 
-function lowRow({ carbs, time }: Low): Content {
+function lowRow({ carbs, entries, time }: Low): Content {
   const title = titleHtml(time, `${LOW_MARK} ${t('report.low')}`);
-  return rowHtml([title, html`<b>${formatGrams(carbs)}</b>`, '', t('report.lowDose'), '']);
+  const again = new Set(entries.map((entry) => entry.time).filter((later) => later !== time));
+  return [
+    rowHtml([title, html`<b>${formatGrams(carbs)}</b>`, '', t('report.lowDose'), '']),
+    again.size > 0
+      ? remarkRow(t('report.treatedAgain', { times: [...again].map(formatTime).join(', ') }))
+      : '',
+  ];
 }
 
 function totalRows({ carbs, slots, totals: { kcal } }: DayFigures): Content {
@@ -87,7 +93,12 @@ function totalRows({ carbs, slots, totals: { kcal } }: DayFigures): Content {
 /** A table of its own for each day, since WebKit does not repeat a header on the next page. */
 export function dayHtml(
   day: DayFigures,
-  { hasFoods, today, unreadableCount }: { hasFoods: boolean; today: Day; unreadableCount: number },
+  {
+    hasFoods,
+    hasNewRatios,
+    today,
+    unreadableCount,
+  }: { hasFoods: boolean; hasNewRatios: boolean; today: Day; unreadableCount: number },
 ): Content {
   const date = formatDate(day.date, 'weekdayFull');
   return tableHtml(
@@ -105,6 +116,7 @@ export function dayHtml(
         hasFoods ? event.entries.map(foodRow) : '',
       ]),
       totalRows(day),
+      hasNewRatios ? remarkRow(t('report.newRatios')) : '',
       unreadableCount > 0 ? remarkRow(t('diary.unreadable', { count: unreadableCount })) : '',
     ],
   );

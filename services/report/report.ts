@@ -52,10 +52,11 @@ export async function buildReport(
     (day) => {
       const figures = figuresOf(day);
       const unreadableCount = log.unreadable.filter((row) => row.date === day.date).length;
+      const hasNewRatios = history.slice(1).some(({ date }) => date === day.date);
       // The tag is lazy: `safe` writes the table out within this step.
       return {
         figures,
-        table: safe(html`${dayHtml(figures, { hasFoods, today, unreadableCount })}`),
+        table: safe(html`${dayHtml(figures, { hasFoods, hasNewRatios, today, unreadableCount })}`),
       };
     },
     onProgress,

@@ -102,6 +102,9 @@ export const report = {
     slotsNote: 'Median and range of each slot’s daily total.',
     slotDays: 'Days',
     suggested: 'Suggested',
+    newRatios:
+      'The ratio changed on this day. Meals before the change were recalculated, so they may have been suggested other units at the time.',
+    treatedAgain: 'Treated again at {{times}}.',
     takenFor: 'The recorded dose was taken for {{grams}}. The foods were changed afterwards.',
     targetLine: 'Dashed: {{target}}.',
     types: {
