@@ -29,7 +29,12 @@ export function AmountFields({
   const { t } = useTranslation();
   const { portionId, quantity } = form.values;
   const isByPortion = portionId !== null;
+  const isUnasked = quantity === '' && !form.isDirty && !form.isRefused;
   const canWeigh = !isPortionsOnly({ portions });
+  const weight =
+    isByPortion && canWeigh && form.parsed
+      ? t('amount.weighs', { grams: formatGrams(form.parsed.grams) })
+      : undefined;
   const labels = new Map(
     portions.map(({ grams, id, label }) => [id, `${label} · ${formatGrams(grams, 3)}`]),
   );
@@ -55,12 +60,9 @@ export function AmountFields({
       ) : null}
       <Stepper
         {...form.text('quantity', { isEager: true })}
-        error={form.problemAt('quantity')}
-        hint={
-          isByPortion && canWeigh && form.parsed
-            ? t('amount.weighs', { grams: formatGrams(form.parsed.grams) })
-            : undefined
-        }
+        autoFocus={isUnasked}
+        error={isUnasked ? undefined : form.problemAt('quantity')}
+        hint={isUnasked ? t('amount.ask') : weight}
         label={isByPortion ? t('amount.count') : (gramsLabel ?? t('amount.grams'))}
         onStep={(direction) =>
           form.set('quantity', fieldText(stepped(quantity, isByPortion, direction)))

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Stack } from '@/components/ui/layout';
@@ -18,6 +19,7 @@ export function EntryRow({
   onPress?: () => void;
   serving: Serving & { time?: Time };
 }): ReactNode {
+  const { t } = useTranslation();
   const style = [styles.row, { backgroundColor: useTheme().well }];
   const content = (
     <>
@@ -31,9 +33,14 @@ export function EntryRow({
             : servingAmount(serving)}
         </Text>
       </Stack>
-      <Text isFigure variant="strong">
-        {formatGrams(carbsOf([serving]))}
-      </Text>
+      <View style={styles.carbs}>
+        <Text isFigure variant="strong">
+          {formatGrams(carbsOf([serving]))}
+        </Text>
+        <Text colour="label" variant="caption">
+          {t('units.carbs')}
+        </Text>
+      </View>
     </>
   );
   return onPress ? (
@@ -46,6 +53,7 @@ export function EntryRow({
 }
 
 const styles = StyleSheet.create({
+  carbs: { alignItems: 'flex-end' },
   food: { flexBasis: 130, flexGrow: 1, flexShrink: 1 },
   row: {
     alignItems: 'center',

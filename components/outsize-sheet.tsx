@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Notice, SaveFailure } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { carbsOf } from '@/domain/entry';
+import { leadOf } from '@/domain/lead';
 import type { Outsize } from '@/domain/outsize';
-import { leadOf } from '@/domain/sittings';
 import { useAction } from '@/hooks/use-action';
 import { formatGrams, servingLine } from '@/services/format';
 

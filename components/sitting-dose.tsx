@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DoseFigure } from '@/components/dose-figure';
 import { Notice } from '@/components/ui/notice';
 import { type Day, dayOf } from '@/domain/dates';
-import { carbsSinceRecord, isPlanned, leadOf, type Sitting } from '@/domain/sittings';
+import { isPlanned, leadOf } from '@/domain/lead';
+import { carbsSinceRecord, type Sitting } from '@/domain/sittings';
 import { formatGrams, formatTime } from '@/services/format';
 
 /** The insulin for one sitting, worded the same on the Diary and in previews. */
@@ -49,19 +50,26 @@ export function SittingDose({
   const lead = leadOf(sitting, now);
   const isAhead = date > dayOf(now) || (date === dayOf(now) && isPlanned(sitting, now));
   const label = t(isAhead ? 'dose.planned' : 'dose.sitting', { time: formatTime(sitting.time) });
+  const isPart = lead.dose !== sitting.dose;
   const wholeLabel = lead.isStaggered ? t('dose.onlyIfNoneTaken') : label;
   return (
     <>
       <DoseFigure
         dose={lead.dose}
-        label={lead.isAddedSince ? t('dose.addedSince') : wholeLabel}
-        note={note}
+        label={
+          lead.kind === 'whole' || (lead.isStaggered && !isPart)
+            ? wholeLabel
+            : t(`dose.${lead.kind}`)
+        }
+        note={
+          lead.kind === 'uncovered'
+            ? t('dose.spare', { grams: formatGrams(sitting.spareCarbs) })
+            : note
+        }
         renderInSheet={renderInSheet}
         weight={isLatest ? 'lead' : 'normal'}
       />
-      {lead.entries.length < sitting.entries.length ? (
-        <DoseFigure dose={sitting.dose} label={wholeLabel} weight="minor" />
-      ) : null}
+      {isPart ? <DoseFigure dose={sitting.dose} label={wholeLabel} weight="minor" /> : null}
       {sitting.dose.foodAlone ? <Notice text={t('dose.alcoholNote')} /> : null}
     </>
   );

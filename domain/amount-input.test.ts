@@ -1,4 +1,5 @@
-import { portionsFor, servingForm, stepped, usualAmount } from '@/domain/amount-input';
+import { portionsFor, renewed, servingForm, stepped, usualAmount } from '@/domain/amount-input';
+import { UNWEIGHED_SERVING_ID } from '@/domain/food';
 
 const slice = { id: 'slice', label: 'slice', grams: 28.35 };
 const loaf = { id: 'loaf', label: 'loaf', grams: 800 };
@@ -43,6 +44,11 @@ test('an entry keeps its portion’s logged weight after the food changes or goe
   const logged = { id: 'slice', label: 'old slice', grams: 30 };
   expect(portionsFor(twoSlices, { portions: [slice, loaf] })).toEqual([logged, loaf]);
   expect(portionsFor(twoSlices, null)).toEqual([logged]);
+});
+
+test('a repeat keeps its logged amount when a recipe has since been weighed', () => {
+  const half = { grams: 100, portionId: UNWEIGHED_SERVING_ID, portionCount: 0.5 };
+  expect(renewed(half, { portions: [slice] })).toBe(half);
 });
 
 test('the stepper moves to round figures and stays within the limits', () => {

@@ -99,7 +99,9 @@ export function usualAmount(food: Food, last: Amount | null): Amount {
 
 /** A serving that is about to be logged again, with any correction made to its food since. */
 export function renewed<T extends Serving>(serving: T, food: Food | undefined): T {
-  return food ? { ...serving, ...snapshotOf(food), ...usualAmount(food, serving) } : serving;
+  // Once a recipe gains or loses its cooked weight, the logged amount cannot be carried over.
+  if (!food || isPortionsOnly(food) !== isUnweighed(serving)) return serving;
+  return { ...serving, ...snapshotOf(food), ...usualAmount(food, serving) };
 }
 
 /** The portions to edit an entry with. Its own keeps the weight that it was logged at. */

@@ -32,7 +32,7 @@ export type FoodDraft = Pick<
   CustomFood,
   'name' | 'brand' | 'isAlcohol' | 'portions' | 'definition'
 >;
-export type PortionInput = Record<keyof Portion, string>;
+type PortionInput = Record<keyof Portion, string>;
 
 export function customFoodOf(
   draft: FoodDraft,

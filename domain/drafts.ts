@@ -1,4 +1,13 @@
-import { type Day, dayOf, type Time, timeOf } from '@/domain/dates';
+import {
+  type Day,
+  dayOf,
+  instantOf,
+  MINUTE_MS,
+  minutesOf,
+  shiftDay,
+  type Time,
+  timeOf,
+} from '@/domain/dates';
 import { type Dose, doseOf } from '@/domain/dose';
 import {
   type DoseRecord,
@@ -8,16 +17,11 @@ import {
   type Placement,
   servingOf,
 } from '@/domain/entry';
+import { latestKey, leadOf } from '@/domain/lead';
 import { type RatioChange, ratiosOn } from '@/domain/ratios';
-import {
-  entriesIn,
-  inTimeOrder,
-  latestSitting,
-  leadOf,
-  type Sitting,
-  sittingsOfDay,
-} from '@/domain/sittings';
+import { entriesIn, inTimeOrder, type Sitting, sittingsOfDay } from '@/domain/sittings';
 import type { Slot } from '@/domain/slots';
+import { LEAD_MINUTES, SITTING_MINUTES } from '@/domain/thresholds';
 
 export type DraftContext = {
   history: readonly RatioChange[];
@@ -35,10 +39,33 @@ const USUAL_TIMES: Record<Slot, Time | null> = {
   snack: null,
 };
 
+/**
+ * The day meant by a time chosen without a date. A low is never in the future, and just after
+ * midnight 23:30 is the evening that has passed.
+ */
+export function defaultDate(time: Time | undefined, isLow: boolean, now: Date): Day {
+  const today = dayOf(now);
+  if (!time) return today;
+  const yesterday = shiftDay(today, -1);
+  const minutesSince = (date: Day): number =>
+    (now.getTime() - instantOf(date, time).getTime()) / MINUTE_MS;
+  const isPast = isLow
+    ? minutesSince(today) < -SITTING_MINUTES
+    : minutesSince(yesterday) <= LEAD_MINUTES;
+  return isPast ? yesterday : today;
+}
+
 /** Null when the person has to be asked. */
 export function defaultTime(day: Log, date: Day, slot: Slot, now: Date): Time | null {
   if (date === dayOf(now)) return timeOf(now);
   return inTimeOrder(entriesIn(day, slot)).at(-1)?.time ?? USUAL_TIMES[slot];
+}
+
+/** Food put off for hours is no longer covered by the dose that was taken for it. */
+function isPutOff(original: Placement, draft: Placement): boolean {
+  return (
+    draft.date >= original.date && minutesOf(draft.time) - minutesOf(original.time) > LEAD_MINUTES
+  );
 }
 
 /** The entries that the drafts become. Previews and saves both come through here. */
@@ -59,7 +86,7 @@ export function entriesFrom(
       time,
       isLow,
       ratioUsed: isInPlace ? original.ratioUsed : ratiosOn(history, date)[slot],
-      doseId: original?.doseId ?? null,
+      doseId: original && !isPutOff(original, draft) ? original.doseId : null,
       confirmed: original?.confirmed ?? null,
       createdAt: original?.createdAt ?? now.getTime(),
       updatedAt: now.getTime(),
@@ -77,14 +104,13 @@ export function replacing<T extends { id: string }>(
 
 /**
  * A meal filed under the wrong slot or day takes its recorded dose along once all its foods have
- * moved, so that it is not offered for dosing again. Food moved to another time leaves it behind.
+ * moved, so that it is not offered for dosing again.
  */
 export function refiledRecords(source: Log, saved: readonly Entry[]): DoseRecord[] {
   const entries = replacing(source.entries, saved);
   return source.doses.flatMap((record) => {
     const moved = saved.find((entry) => entry.doseId === record.id);
-    const original = source.entries.find((entry) => entry.id === moved?.id);
-    if (!moved || moved.time !== original?.time) return [];
+    if (!moved) return [];
     const { date, slot } = moved;
     const isTogether = entries.every(
       (entry) => entry.doseId !== record.id || (entry.date === date && entry.slot === slot),
@@ -102,12 +128,12 @@ export function dayAfter(day: Log, source: Log, saved: readonly Entry[]): Log {
 }
 
 export function forecastOf(after: Log, saved: readonly Entry[], now: Date): Forecast[] {
-  const sittings = sittingsOfDay(after);
-  return sittings.flatMap((sitting) => {
+  return sittingsOfDay(after).flatMap((sitting) => {
     const own = sitting.entries.filter((entry) => saved.includes(entry));
     if (own.length === 0) return [];
-    const isAlone = leadOf(sitting, now).entries.every((entry) => own.includes(entry));
-    const isLatest = sitting === latestSitting(sittings, own[0].date, now);
+    const lead = leadOf(sitting, now);
+    const isAlone = lead.kind === 'uncovered' || lead.entries.every((entry) => own.includes(entry));
+    const isLatest = sitting.key === latestKey(after, own[0].date, now);
     return [{ sitting, own: doseOf(own), isAlone, isLatest }];
   });
 }

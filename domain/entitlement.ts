@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '@/domain/dates';
 
 export const PLANS = ['weekly', 'monthly', 'yearly'] as const;
-export const planSchema = z.enum(PLANS);
+const planSchema = z.enum(PLANS);
 export type Plan = z.infer<typeof planSchema>;
 
 /** The store's last online answer. */

@@ -6,7 +6,7 @@ import { parseTyped } from '@/domain/typed-number';
 type Range = ({ min: number } | { above: number }) & { max: number };
 
 export const MAX_GRAMS = 5000;
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 export const RATIO_RANGE = { min: 1, max: 150 };
 export const PORTION_COUNT_RANGE = { min: 0.25, max: 50 };
 

@@ -6,6 +6,7 @@ import {
   OUTSIZE_ADULT_UNITS,
   OUTSIZE_CHILD,
   OUTSIZE_ENTRY_CARBS,
+  OUTSIZE_RECORD,
   OUTSIZE_TEENAGER,
 } from '@/domain/thresholds';
 
@@ -82,13 +83,17 @@ export function outsizeQuestions({
       sitting.entries.filter((member) => !saved.includes(member)),
     );
     const isAsked = here.carbs > OUTSIZE_ENTRY_CARBS || here.units > usualUnits;
-    const isFreshSlip =
-      isLargeEntry && carbs > Math.max(here.carbs, OUTSIZE_ENTRY_CARBS) * FRESH_SLIP_FACTOR;
+    const isFreshSlip = sitting.dose.units > here.units * FRESH_SLIP_FACTOR;
 
-    if (isAsked ? isFreshSlip : isLargeEntry || isLargeDose)
+    if ((isLargeEntry || isLargeDose) && (!isAsked || isFreshSlip))
       questions.set(sitting.key, { entry, sitting });
   }
   return [...questions.values()];
+}
+
+/** A correction on top of the suggestion passes. A slipped decimal point does not. */
+export function isOutsizeRecord(taken: number, suggested: number): boolean {
+  return taken > Math.max(suggested * OUTSIZE_RECORD.factor, suggested + OUTSIZE_RECORD.extraUnits);
 }
 
 export function confirming({ entry, sitting }: Outsize): Entry {

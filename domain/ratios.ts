@@ -8,7 +8,7 @@ import { DOUBTFUL_RATIO_BELOW } from '@/domain/thresholds';
 
 /** Grams of carbohydrate that one unit covers. */
 export const ratioSchema = z.number().min(RATIO_RANGE.min).max(RATIO_RANGE.max);
-export const slotRatiosSchema = z.object(bySlot(() => ratioSchema));
+const slotRatiosSchema = z.object(bySlot(() => ratioSchema));
 
 export const ratioSettingsSchema = z.object({
   ratioMode: z.enum(['single', 'perSlot']),
@@ -37,6 +37,10 @@ export function ratiosOn(history: readonly RatioChange[], date: Day): SlotRatios
   const change = history.findLast((step) => step.date <= date) ?? history.at(0);
   if (!change) throw new Error('No ratio has been set');
   return change.ratios;
+}
+
+export function isOneRatio(ratios: SlotRatios): boolean {
+  return new Set(Object.values(ratios)).size === 1;
 }
 
 export function isSameRatios(a: SlotRatios, b: SlotRatios): boolean {

@@ -1,9 +1,11 @@
-import { type Day, dayOf, MINUTE_MS, minutesOf, type Time, timeOf } from '@/domain/dates';
+import type Fraction from 'fraction.js';
+
+import { minutesOf, type Time } from '@/domain/dates';
 import { type Dose, doseOf } from '@/domain/dose';
 import type { DoseRecord, Entry, Log } from '@/domain/entry';
 import { exact } from '@/domain/exact';
 import { type Slot, SLOTS } from '@/domain/slots';
-import { HELPING_MINUTES, SITTING_MINUTES } from '@/domain/thresholds';
+import { SITTING_MINUTES } from '@/domain/thresholds';
 
 /** Foods eaten together, which one injection covers. */
 export type Sitting = {
@@ -16,10 +18,11 @@ export type Sitting = {
   record: DoseRecord | null;
   /** A second helping after a recorded dose. */
   isAfterRecord: boolean;
+  /** Carbohydrate that the dose just before was taken for, but that was not eaten. */
+  spareCarbs: number;
+  /** Holds food that was dosed under another slot. */
+  hasMovedFood: boolean;
 };
-
-/** What a sitting asks for now. When `isStaggered`, part of it may already have been dosed. */
-export type Lead = { entries: Entry[]; dose: Dose; isAddedSince: boolean; isStaggered: boolean };
 
 export function inTimeOrder(entries: readonly Entry[]): Entry[] {
   return [...entries].sort(
@@ -51,6 +54,17 @@ export function groupByTime(entries: readonly Entry[]): Entry[][] {
   return groups;
 }
 
+const NONE = exact(0);
+const orNone = (carbs: Fraction): Fraction => (carbs.gt(0) ? carbs : NONE);
+
+/** A dose smaller than was suggested covers only as much as its units do. */
+function spareAfter(record: DoseRecord, eaten: Dose, carried: Fraction, ratio: number): Fraction {
+  const dosedFor = exact(record.carbs);
+  const byUnits = exact(record.units).mul(exact(ratio)).add(carried);
+  const covered = byUnits.lt(dosedFor) ? byUnits : dosedFor;
+  return orNone(covered.add(orNone(carried.sub(dosedFor))).sub(exact(eaten.carbs)));
+}
+
 /** The sittings of one slot on one day, earliest first. */
 export function sittingsOf(day: Log, slot: Slot): Sitting[] {
   const entries = entriesIn(day, slot);
@@ -64,69 +78,34 @@ export function sittingsOf(day: Log, slot: Slot): Sitting[] {
   const open = groupByTime(
     entries.filter((entry) => !records.some((record) => record.id === entry.doseId)),
   ).map((group) => ({ key: group[0].id, time: group[0].time, entries: group, record: null }));
-  return [...closed, ...open]
-    .sort((a, b) => minutesOf(a.time) - minutesOf(b.time))
-    .map((part) => ({
+  const parts = [...closed, ...open].sort((a, b) => minutesOf(a.time) - minutesOf(b.time));
+
+  let spare = NONE;
+  return parts.map((part, index) => {
+    const dose = doseOf(part.entries);
+    const isFollowing = parts.some(
+      ({ record, time }, at) => at < index && record !== null && isWithinSitting(time, part.time),
+    );
+    const carried = isFollowing ? spare : NONE;
+    if (part.record) spare = spareAfter(part.record, dose, carried, entries.at(0)?.ratioUsed ?? 0);
+    return {
       ...part,
       slot,
-      dose: doseOf(part.entries),
-      isAfterRecord: !part.record && closed.some(({ time }) => isWithinSitting(time, part.time)),
-    }));
+      dose,
+      isAfterRecord: isFollowing && !part.record,
+      spareCarbs: carried.valueOf(),
+      hasMovedFood:
+        !part.record &&
+        part.entries.some(({ doseId }) => day.doses.some(({ id }) => id === doseId)),
+    };
+  });
 }
 
 export function sittingsOfDay(day: Log): Sitting[] {
   return SLOTS.flatMap((slot) => sittingsOf(day, slot));
 }
 
-const isLongAfter = (earlier: number, later: number): boolean =>
-  later - earlier > HELPING_MINUTES * MINUTE_MS;
-
-export function leadOf(sitting: Sitting, now: Date): Lead {
-  const whole = {
-    entries: sitting.entries,
-    dose: sitting.dose,
-    isAddedSince: sitting.isAfterRecord,
-  };
-  if (sitting.record || sitting.entries[0].date !== dayOf(now))
-    return { ...whole, isStaggered: false };
-
-  const saved = [...sitting.entries].sort((a, b) => a.createdAt - b.createdAt);
-  const start = saved.findLastIndex(
-    (entry, index) => index > 0 && isLongAfter(saved[index - 1].createdAt, entry.createdAt),
-  );
-  if (start < 0) {
-    // Raising an amount later is a second helping too, though its share is no longer known.
-    return {
-      ...whole,
-      isStaggered: saved.some((entry) => isLongAfter(entry.createdAt, entry.updatedAt)),
-    };
-  }
-  const entries = saved.slice(start);
-  return { entries, dose: doseOf(entries), isAddedSince: true, isStaggered: true };
-}
-
 /** Grams more (or, below zero, fewer) than the recorded dose was taken for. */
 export function carbsSinceRecord({ dose, record }: Sitting): number {
   return record ? exact(dose.carbs).sub(exact(record.carbs)).round(1).valueOf() : 0;
-}
-
-/** Whether one of today's sittings was logged ahead, and is too far off to dose for yet. */
-export function isPlanned(sitting: Pick<Sitting, 'time'>, now: Date): boolean {
-  return minutesOf(sitting.time) - minutesOf(timeOf(now)) > SITTING_MINUTES;
-}
-
-const lastSaved = (sitting: Sitting): number =>
-  Math.max(0, ...sitting.entries.map((entry) => entry.createdAt));
-
-/** The only sitting whose figure may be acted on. No day but today has one. */
-export function latestSitting(
-  sittings: readonly Sitting[],
-  date: Day,
-  now: Date,
-): Sitting | undefined {
-  if (date !== dayOf(now)) return undefined;
-  return sittings
-    .filter((sitting) => !isPlanned(sitting, now))
-    .sort((a, b) => minutesOf(a.time) - minutesOf(b.time) || lastSaved(a) - lastSaved(b))
-    .at(-1);
 }

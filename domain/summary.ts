@@ -9,7 +9,7 @@ import type { Totals } from '@/domain/totals';
 export type Spread = { days: number; median: number; min: number; max: number };
 
 /** A slot's daily totals, over the days on which it holds food. */
-export type SlotSummary = {
+type SlotSummary = {
   carbs: Spread;
   suggested: Spread;
   /** Over the days on which every sitting has a record, since a part would read as too little. */

@@ -27,10 +27,13 @@ export function DosePreview({
   drafts,
   logging: { date, isSaving, slot },
   source = NOTHING,
+  ticked = [],
 }: {
   drafts: EntryDraft[];
   logging: Logging;
   source?: Log;
+  /** Other foods that will be saved with the drafts. */
+  ticked?: EntryDraft[];
 }): ReactNode {
   const { t } = useTranslation();
   const now = useNow(TICK_MS);
@@ -39,12 +42,14 @@ export function DosePreview({
   const day = useHeld(useDay(date), isSaving);
   if (day.status === 'failed') return <NotReady state={day} />;
 
-  const saved = entriesFrom(drafts, source.entries, {
+  const saved = entriesFrom([...ticked, ...drafts], source.entries, {
     history,
     now,
     newId: (index) => `draft${index}`,
   });
-  const forecasts = day.value ? forecastOf(dayAfter(day.value, source, saved), saved, now) : [];
+  const forecasts = day.value
+    ? forecastOf(dayAfter(day.value, source, saved), saved.slice(ticked.length), now)
+    : [];
   const unreadable = day.value ? unreadableIn(day.value, slot) : 0;
   const { carbs, kcal } = totalsOf(drafts);
   const carbsText = t('amounts.carbs', { value: formatNutrient('carbs', carbs.amount) });

@@ -71,8 +71,9 @@ export function ServingPage<Input extends FormikValues>({
       subtitle={subtitle}
       summary={
         <DosePreview
-          drafts={logging.draftsOf(form.parsed ? [...others, form.parsed] : [])}
+          drafts={logging.draftsOf(form.parsed ? [form.parsed] : [])}
           logging={logging}
+          ticked={logging.draftsOf(others)}
         />
       }
       title={title}>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TimeField } from '@/app/entries/placement-fields';
+import { PlacementFields } from '@/app/entries/placement-fields';
 import { useLogging } from '@/app/entries/use-logging';
 import { AmountFields, amountInputOf } from '@/components/amount-fields';
-import { Card } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
 import { PendingPage } from '@/components/ui/pending-page';
 import { SubmitButton } from '@/components/ui/submit-button';
@@ -48,9 +47,7 @@ function LowForm({ carbs }: { carbs: number }): ReactNode {
       subtitle={t('low.subtitle')}
       title={t('low.title')}>
       <AmountFields form={form} gramsLabel={t('low.field')} portions={[]} />
-      <Card>
-        <TimeField placing={logging} />
-      </Card>
+      <PlacementFields hasDate placing={logging} />
     </Page>
   );
 }

@@ -9,6 +9,7 @@ import { SaveFailure } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { CONTENT_WIDTH, GUTTER } from '@/constants/layout';
 import { useAction } from '@/hooks/use-action';
+import { useAnnounce } from '@/hooks/use-announce';
 import { useData, useStores } from '@/hooks/use-stores';
 import { useTheme } from '@/hooks/use-theme';
 import type { DataState } from '@/services/stores/data';
@@ -17,6 +18,12 @@ const OFFER_MS = 60_000;
 
 export function UndoBar(): ReactNode {
   const undo = useData((state) => state.undo);
+  const { data } = useStores();
+  useEffect(() => {
+    if (!undo) return undefined;
+    const timer = setTimeout(data.dismissUndo, OFFER_MS);
+    return () => clearTimeout(timer);
+  }, [data, undo]);
   return useIsFocused() && undo ? <Offer undo={undo} /> : null;
 }
 
@@ -26,10 +33,7 @@ function Offer({ undo }: { undo: NonNullable<DataState['undo']> }): ReactNode {
   const { data } = useStores();
   const action = useAction();
 
-  useEffect(() => {
-    const timer = setTimeout(data.dismissUndo, OFFER_MS);
-    return () => clearTimeout(timer);
-  }, [data, undo]);
+  useAnnounce(undo.message);
 
   return (
     <View aria-live="polite" role="status" style={{ backgroundColor: theme.successWash }}>

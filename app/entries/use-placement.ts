@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { Destination } from '@/app/routes';
-import { type Day, dayOf, type Time } from '@/domain/dates';
-import { defaultTime } from '@/domain/drafts';
+import type { Day, Time } from '@/domain/dates';
+import { defaultDate, defaultTime } from '@/domain/drafts';
 import type { Placement } from '@/domain/entry';
 import type { Slot } from '@/domain/slots';
 import { useDay } from '@/hooks/use-stored';
@@ -23,7 +23,8 @@ export type Placing = {
 export function usePlacement(initial: Destination & Partial<Placement>): Placing {
   const now = useNow();
   const [changes, setChanges] = useState<Partial<Placement>>({});
-  const { date = dayOf(now), isLow = false, slot, time: chosenTime } = { ...initial, ...changes };
+  const { date: chosenDate, isLow = false, slot, time: chosenTime } = { ...initial, ...changes };
+  const date = chosenDate ?? defaultDate(chosenTime, isLow, now);
   const day = useDay(date).value;
   const time = chosenTime ?? (day ? defaultTime(day, date, slot, now) : null);
   return {

@@ -19,17 +19,20 @@ import { usePlateItems, useStores } from '@/hooks/use-stores';
 import { carbsLine } from '@/services/carbs-line';
 import { formatGrams } from '@/services/format';
 import type { Sql } from '@/services/ports/storage';
-import { readUsualFoods, type UsualFood } from '@/services/storage/food-reads';
+import { readFamiliar, readUsualFoods, type UsualFood } from '@/services/storage/food-reads';
 import { favouriteTable } from '@/services/storage/tables';
 
 async function readCard(
   sql: Sql,
   foodId: string,
-): Promise<(UsualFood & { isFavourite: boolean }) | null> {
+): Promise<(UsualFood & { isFavourite: boolean; hasAmount: boolean }) | null> {
   const usual = (await readUsualFoods(sql, [foodId])).at(0);
-  return usual
-    ? { ...usual, isFavourite: (await favouriteTable.find(sql, foodId)) !== null }
-    : null;
+  if (!usual) return null;
+  return {
+    ...usual,
+    hasAmount: usual.food.portions.length > 0 || (await readFamiliar(sql, [foodId])).size > 0,
+    isFavourite: (await favouriteTable.find(sql, foodId)) !== null,
+  };
 }
 
 export default function FoodCardScreen({ route }: ScreenProps<'FoodCard'>): ReactNode {
@@ -42,7 +45,9 @@ export default function FoodCardScreen({ route }: ScreenProps<'FoodCard'>): Reac
   if (!card.value)
     return <PendingPage missing={t('food.missing')} state={card} title={t('food.title')} />;
 
-  const { amount, food, isFavourite } = card.value;
+  const { amount, food, hasAmount, isFavourite } = card.value;
+  // With no portion and no history, any prefilled weight would show a dose for a guess.
+  const usual = hasAmount ? amountInputOf(amount) : { portionId: null, quantity: '' };
   const origin = originOf(food.id);
   return (
     <ServingPage
@@ -55,7 +60,7 @@ export default function FoodCardScreen({ route }: ScreenProps<'FoodCard'>): Reac
         />
       }
       destination={destination}
-      initialValues={amountInputOf(ticked ? usualAmount(food, ticked) : amount)}
+      initialValues={ticked ? amountInputOf(usualAmount(food, ticked)) : usual}
       // The form starts again if an edit takes away the portion that it was counting.
       key={food.portions.map(({ id }) => id).join()}
       plateId={food.id}

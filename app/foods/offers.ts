@@ -55,6 +55,12 @@ export function offerLines(
   const own = filterFoods([...(tab === 'recent' || isSearching ? meals : []), ...foods], query);
   if (tab !== 'all' && !isSearching) return own;
 
+  const rankOf = ({ id, kind }: Offer): number => {
+    const rank = found.findIndex(({ food }) => food.id === id);
+    return rank < 0 && kind === 'food' ? found.length : rank;
+  };
+  own.sort((a, b) => rankOf(a) - rankOf(b));
+
   const others = found.map(foodOffer).filter((offer) => !own.some(({ id }) => id === offer.id));
   return tab === 'all' || others.length === 0
     ? [...own, ...others]

@@ -15,14 +15,13 @@ import { ratioField } from '@/domain/fields';
 import { profileForm } from '@/domain/profile';
 import { useForm } from '@/hooks/use-form';
 import { useSetting, useStores, useToday } from '@/hooks/use-stores';
-import { applyRatios } from '@/services/stores/ratios';
+import { finishSetup } from '@/services/stores/ratios';
 
 export default function SetupScreen({ navigation }: ScreenProps<'Setup'>): ReactNode {
   const { t } = useTranslation();
   const { data } = useStores();
   const today = useToday();
   const question = useRatioQuestion();
-  const slotRatios = useSetting('ratios')?.slotRatios ?? null;
   const form = useForm({
     initialValues: { profile: profileInputOf(useSetting('profile')), ratioSingle: '' },
     schema: useMemo(
@@ -31,7 +30,7 @@ export default function SetupScreen({ navigation }: ScreenProps<'Setup'>): React
     ),
     async onSubmit({ profile, ratioSingle }) {
       if (question.isRaisedBy([{ path: 'ratioSingle', value: ratioSingle }])) return;
-      await applyRatios(data, { ratioMode: 'single', ratioSingle, slotRatios }, { profile });
+      await finishSetup(data, profile, ratioSingle);
     },
   });
 

@@ -18,13 +18,14 @@ import { useIsPremium, useSetUp, useStores, useToday } from '@/hooks/use-stores'
 import { fieldText, formatTime } from '@/services/format';
 import { applyRatios } from '@/services/stores/ratios';
 
-/** The ratio form, with what it would do to today's meals pinned above its button. */
+/** The ratio form, with what it would do to today's meals. */
 export function RatioPage({
   onSaved,
   renderIntro,
   submitLabel,
   ...page
 }: {
+  corner?: ReactNode;
   kind?: 'alone';
   onSaved?: () => void;
   renderIntro: (form: Form<RatioInput, RatioSettings>) => ReactNode;
@@ -69,31 +70,34 @@ export function RatioPage({
       ? ratioEffects(today.value, ratiosWanted(form.parsed, isPremium))
       : [];
 
+  // On a page of its own the old and new ratios come first, and need the room.
+  const isPinned = page.kind !== 'alone';
+  const summary =
+    effects.length > 0 ? (
+      <>
+        <Heading variant="label">{t('ratio.effects')}</Heading>
+        {effects.map(({ sitting, units }) => (
+          <InsulinFigure
+            carbs={sitting.dose.carbs}
+            key={sitting.key}
+            label={t('ratio.effect', {
+              slot: t(`slots.${sitting.slot}`),
+              time: formatTime(sitting.time),
+            })}
+            note={sitting.record ? t('ratio.recordStays') : undefined}
+            units={units}
+            unitsBefore={sitting.dose.units}
+            weight="minor"
+          />
+        ))}
+      </>
+    ) : null;
+
   return (
     <Page
       {...page}
       action={<SubmitButton form={form} label={submitLabel} />}
-      summary={
-        effects.length > 0 ? (
-          <>
-            <Heading variant="label">{t('ratio.effects')}</Heading>
-            {effects.map(({ sitting, units }) => (
-              <InsulinFigure
-                carbs={sitting.dose.carbs}
-                key={sitting.key}
-                label={t('ratio.effect', {
-                  slot: t(`slots.${sitting.slot}`),
-                  time: formatTime(sitting.time),
-                })}
-                note={sitting.record ? t('ratio.recordStays') : undefined}
-                units={units}
-                unitsBefore={sitting.dose.units}
-                weight="minor"
-              />
-            ))}
-          </>
-        ) : null
-      }>
+      summary={isPinned ? summary : null}>
       {renderIntro(form)}
       {isPerSlot ? (
         <Card>
@@ -113,6 +117,7 @@ export function RatioPage({
           label={t(isPerSlot ? 'ratio.fallbackField' : 'ratio.field')}
         />
       </Card>
+      {summary && !isPinned ? <Card>{summary}</Card> : null}
       <NotReady state={today} />
       <Text variant="caption">{t('ratio.history')}</Text>
       {question.renderSheet(form)}

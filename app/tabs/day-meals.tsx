@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Navigation } from '@/app/routes';
+import { LateMealNotice } from '@/app/tabs/late-meal-notice';
 import { SlotCard } from '@/app/tabs/slot-card';
 import { DayRings } from '@/components/day-rings';
 import { EntryRow } from '@/components/entry-row';
@@ -16,7 +17,8 @@ import { LOW_ICON } from '@/constants/slot-icons';
 import { type Day, dayOf } from '@/domain/dates';
 import { targetsOf } from '@/domain/energy';
 import { carbsOf, type Entry } from '@/domain/entry';
-import { latestSitting, lowsOf, sittingsOfDay } from '@/domain/sittings';
+import { latestKey } from '@/domain/lead';
+import { lowsOf, sittingsOfDay } from '@/domain/sittings';
 import { SLOTS } from '@/domain/slots';
 import { totalsOf } from '@/domain/totals';
 import { useNow, useSavedAmong, useSetUp } from '@/hooks/use-stores';
@@ -28,10 +30,11 @@ export function DayMeals({ date, day }: { date: Day; day: StoredLog }): ReactNod
   const profile = useSetUp('profile');
   const now = useNow();
   const sittings = sittingsOfDay(day);
-  const latest = latestSitting(sittings, date, now);
+  const latest = latestKey(day, date, now);
   const lows = lowsOf(day);
   return (
     <>
+      {date === dayOf(now) ? <LateMealNotice now={now} /> : null}
       <DayRings targets={targetsOf(profile, dayOf(now))} totals={totalsOf(day.entries)} />
       {day.entries.length + day.unreadable.length === 0 ? (
         <Notice text={t('diary.empty')} tone="accent" />

@@ -11,14 +11,13 @@ import { DayMeals } from '@/app/tabs/day-meals';
 import { Trends } from '@/app/tabs/trends';
 import { DateBar } from '@/components/date-bar';
 import { NutrientList } from '@/components/nutrient-list';
-import { Button } from '@/components/ui/button';
+import { TreatLowButton } from '@/components/treat-low-button';
 import { NotReady } from '@/components/ui/not-ready';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { ViewSwitch } from '@/components/ui/view-switch';
 import { UnreadableNotice } from '@/components/unreadable-notice';
 import { GAP } from '@/constants/layout';
-import { LOW_ICON } from '@/constants/slot-icons';
 import { type Day, shiftDay } from '@/domain/dates';
 import { offlineDaysLeft } from '@/domain/entitlement';
 import { totalsOf } from '@/domain/totals';
@@ -58,15 +57,7 @@ export default function DiaryScreen(): ReactNode {
           </ErrorBoundary>
         </>
       }
-      corner={
-        <Button
-          icon={LOW_ICON}
-          isCompact
-          kind="caution"
-          label={t('low.title')}
-          onPress={() => navigation.navigate('TreatLow')}
-        />
-      }
+      corner={<TreatLowButton onPress={() => navigation.navigate('TreatLow')} />}
       kind="tab"
       title={date === today ? t('tabs.Diary') : formatDate(date, 'short')}>
       <DateBar date={date} onChange={view.showDay} today={today} />

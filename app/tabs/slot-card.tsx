@@ -30,7 +30,8 @@ export function SlotCard({
   unreadableCount,
 }: {
   date: Day;
-  latest: Sitting | undefined;
+  /** The key of the sitting to act on, in any slot. */
+  latest: string | null;
   sittings: Sitting[];
   slot: Slot;
   unreadableCount: number;
@@ -70,7 +71,7 @@ export function SlotCard({
       {sittings.map((sitting) => (
         <SittingBlock
           date={date}
-          isLatest={sitting === latest && unreadableCount === 0}
+          isLatest={sitting.key === latest && unreadableCount === 0}
           key={sitting.key}
           sitting={sitting}
         />

@@ -4,8 +4,12 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { FIELD_HEIGHT, RADIUS, TOUCH } from '@/constants/layout';
 import { TYPE_SCALE } from '@/constants/type-scale';
+import { useAnnounce } from '@/hooks/use-announce';
+import { useIsKeyboardOpen } from '@/hooks/use-keyboard';
 import { ScrollerContext } from '@/hooks/use-scroller';
 import { useTheme } from '@/hooks/use-theme';
+
+const LABEL_ROOM = 40;
 
 export type LabelProps = { error?: string; hint?: string; label: string };
 export type InputProps = Omit<TextInputProps, 'style'> & {
@@ -39,6 +43,7 @@ export function Labelled({
 }
 
 export function Problem({ text }: { text: string }): ReactNode {
+  useAnnounce(text);
   return (
     <Text aria-live="polite" colour="danger" role="alert" variant="label">
       {text}
@@ -80,7 +85,16 @@ export function Input({
   ...props
 }: InputProps & { after?: ReactNode; before?: ReactNode }): ReactNode {
   const theme = useTheme();
+  const scroller = useContext(ScrollerContext);
+  const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+
+  // The system keeps a field clear of the keyboard, but not of what is pinned above it.
+  const isTyping = useIsKeyboardOpen() && isFocused;
+  useEffect(() => {
+    if (isTyping) scroller?.show(input.current, LABEL_ROOM);
+  }, [isTyping, scroller]);
+
   return (
     <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
       {before}
@@ -99,6 +113,7 @@ export function Input({
           setIsFocused(true);
           onFocus?.(event);
         }}
+        ref={input}
         style={[styles.input, { color: theme.heading }]}
       />
       {unit ? (

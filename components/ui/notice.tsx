@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { GAP, RADIUS } from '@/constants/layout';
+import { useAnnounce } from '@/hooks/use-announce';
 import { useTheme } from '@/hooks/use-theme';
 
 const ICONS = {
@@ -26,6 +27,7 @@ export function Notice({
   title?: string;
   tone?: keyof typeof ICONS;
 }): ReactNode {
+  useAnnounce(tone === 'danger' ? text : null);
   return (
     <View
       aria-live="polite"

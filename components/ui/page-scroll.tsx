@@ -1,11 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import {
-  Keyboard,
   ScrollView,
   type StyleProp,
   StyleSheet,
-  TextInput,
   useWindowDimensions,
   View,
   type ViewStyle,
@@ -14,27 +12,18 @@ import {
 import { GAP, GUTTER } from '@/constants/layout';
 import { type Scroller, ScrollerContext } from '@/hooks/use-scroller';
 
-const LABEL_ROOM = 40;
 // The bars at both ends of the screen, and what is being revealed.
 const ROOM_BELOW = 440;
 
 export function PageScroll({
   children,
-  scroller: { attachContent, attachScroll, show },
+  scroller: { attachContent, attachScroll },
   style,
 }: {
   children: ReactNode;
   scroller: Scroller;
   style: StyleProp<ViewStyle>;
 }): ReactNode {
-  // The system keeps a field clear of the keyboard, but not of what is pinned above it.
-  useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidShow', () =>
-      show(TextInput.State.currentlyFocusedInput(), LABEL_ROOM),
-    );
-    return () => listener.remove();
-  }, [show]);
-
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

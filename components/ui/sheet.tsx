@@ -35,6 +35,7 @@ export function Sheet({
       navigationBarTranslucent
       onRequestClose={onClose}
       statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       transparent>
       <KeyboardAvoidingView
         behavior="padding"

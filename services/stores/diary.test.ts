@@ -1,6 +1,6 @@
 import '@/services/i18n';
 
-import { defaultTime } from '@/domain/drafts';
+import { defaultDate, defaultTime } from '@/domain/drafts';
 import { sittingsOfDay } from '@/domain/sittings';
 import { allArchiveFoods } from '@/services/archive';
 import { openDatabase } from '@/services/storage/database';
@@ -112,6 +112,12 @@ describe('outsize meals', () => {
     expect(await asks(draftOf(1500))).toBe(true);
   });
 
+  test('a child’s confirmed meal does not let a tenfold slip through', async () => {
+    await bornOn('2021-01-01');
+    await diary.save([draftOf(92)], true);
+    expect(await asks(draftOf(400))).toBe(true);
+  });
+
   test('a confirmed figure covers 1.25 times itself for 30 days', async () => {
     await diary.save([draftOf(200)], true);
     expect(await asks(draftOf(251, { slot: 'lunch' }))).toBe(true);
@@ -148,6 +154,27 @@ describe('recorded doses', () => {
     expect(sittingsOfDay(await day())).toMatchObject([
       { slot: 'lunch', dose: { carbs: 60 }, record: { units: 5.5 } },
     ]);
+  });
+
+  test('food put off for hours leaves its record behind for good', async () => {
+    for (const entry of (await day()).entries)
+      await diary.save([{ ...entry, slot: 'dinner', time: '19:00' }]);
+    await diary.save([{ ...(await day()).entries[0], grams: 60 }]);
+    expect(sittingsOfDay(await day())).toMatchObject([
+      { time: '08:00', record: { units: 5.5 } },
+      { time: '19:00', record: null },
+    ]);
+  });
+
+  test('a correction covers added food only when it says so', async () => {
+    await diary.save([{ ...(await day()).entries[0], grams: 100 }]);
+    for (const [isToppedUp, carbs] of [
+      [false, 60],
+      [true, 90],
+    ]) {
+      await diary.recordDose(DAY, sittingsOfDay(await day())[0], 9, isToppedUp);
+      expect((await day()).doses).toMatchObject([{ carbs, units: 9 }]);
+    }
   });
 
   test('removing a record reopens the sitting, and can be undone', async () => {
@@ -205,6 +232,13 @@ test('the meal to repeat is the slot’s latest sitting, without lows', async ()
   expect(
     (await data.read((sql) => readLastMeal(sql, 'snack', DAY))).map(({ grams }) => grams),
   ).toEqual([20, 30]);
+});
+
+test('a time without a date means yesterday only when it cannot mean today', () => {
+  expect(defaultDate('23:30', false, at('00:01'))).toBe(YESTERDAY);
+  expect(defaultDate('22:00', false, at('07:30'))).toBe(DAY);
+  expect(defaultDate('22:00', true, at('07:30'))).toBe(YESTERDAY);
+  expect(defaultDate('02:40', true, at('07:30'))).toBe(DAY);
 });
 
 test('the time defaults to now, then the slot’s latest entry, then its usual hour', async () => {

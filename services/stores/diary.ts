@@ -17,8 +17,8 @@ export type Diary = {
   /** Saves all the drafts, or none and returns what has to be confirmed first. */
   save: (drafts: readonly EntryDraft[], isConfirmed?: boolean) => Promise<Outsize[]>;
   removeEntry: (id: string) => Promise<void>;
-  /** Records the units taken for a sitting, or corrects its record. */
-  recordDose: (date: Day, sitting: Sitting, units: number) => Promise<void>;
+  /** Records the units taken for a sitting, or corrects its record. A top-up covers food added. */
+  recordDose: (date: Day, sitting: Sitting, units: number, isToppedUp?: boolean) => Promise<void>;
   removeDose: (record: DoseRecord) => Promise<void>;
 };
 
@@ -46,13 +46,12 @@ export function createDiary(data: Data, view: View): Diary {
 
     removeEntry: (id) => removeWithUndo(data, entryTable, id, servingName),
 
-    recordDose: (date, { dose, entries, record, slot, time }, units) =>
+    recordDose: (date, { dose, entries, record, slot, time }, units, isToppedUp) =>
       data.commit(async (sql) => {
-        if (record) return doseTable.put(sql, [{ ...record, units }]);
+        const { carbs } = record && !isToppedUp ? record : dose;
+        if (record) return doseTable.put(sql, [{ ...record, carbs, units }]);
         const id = newId();
-        await doseTable.put(sql, [
-          { id, date, slot, time, units, carbs: dose.carbs, createdAt: Date.now() },
-        ]);
+        await doseTable.put(sql, [{ id, date, slot, time, units, carbs, createdAt: Date.now() }]);
         await sql.runAsync(`UPDATE entries SET doseId = ? WHERE id IN ${placeholders(entries)}`, [
           id,
           ...entries.map((entry) => entry.id),

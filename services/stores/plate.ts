@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Amount, fullName, snapshotOf, usualAmount } from '@/domain/amount-input';
+import { type Amount, fullName, renewed, snapshotOf } from '@/domain/amount-input';
 import { replacing } from '@/domain/drafts';
 import type { Serving } from '@/domain/entry';
 import type { Food } from '@/domain/food';
@@ -29,9 +29,12 @@ export function createPlate(): Plate {
     put: (item) => store.setState(({ items }) => ({ items: replacing(items, [item]) })),
     renew: (food) =>
       store.setState(({ items }) => ({
-        items: items.map((item) =>
-          item.id === food.id ? plateItemOf(food, usualAmount(food, item.servings[0])) : item,
-        ),
+        items: items.map((item) => ({
+          ...item,
+          servings: item.servings.map((serving) =>
+            serving.foodId === food.id ? renewed(serving, food) : serving,
+          ),
+        })),
       })),
     remove: (id) =>
       store.setState(({ items }) => ({ items: items.filter((item) => item.id !== id) })),

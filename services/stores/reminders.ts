@@ -8,7 +8,7 @@ import type { DailyNotice, Notifier, NotifierAccess } from '@/services/ports/rem
 import { createQueue } from '@/services/queue';
 import type { Data } from '@/services/stores/data';
 
-export type RemindersState = {
+type RemindersState = {
   access: NotifierAccess | null;
   /** What the phone has scheduled may differ from what is saved. */
   hasFailed: boolean;

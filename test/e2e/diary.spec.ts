@@ -101,6 +101,8 @@ test('a Diary left on today moves on at midnight', async ({ app, page }) => {
   await page.clock.setFixedTime(new Date('2027-03-11T00:00:01Z'));
   await expect(app.text('Today, 11 Mar')).toBeVisible();
   await expect(app.entries('Breakfast')).toHaveCount(0);
+  await app.tap('Show that meal');
+  await expectDose(app.doses('Breakfast'), 30, 3);
 });
 
 for (const [timezoneId, instant, time] of [

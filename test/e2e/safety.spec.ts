@@ -76,6 +76,32 @@ test.describe('dose safety', { tag: '@safety' }, () => {
     await expectDose(app.doses('Breakfast'), 48, 3);
   });
 
+  test('B2: food that replaces a refused meal is not dosed again', async ({ app }) => {
+    await app.setUp(CHILD);
+    await app.addFood('75');
+    await app.recordDose();
+    await app.entries('Breakfast').click();
+    await app.tap('Delete entry');
+    await app.tap('Delete');
+    await app.openCarbs('30');
+    await expectDose(app.part('insulin-lead'), 0, 0);
+    await expect(app.part('insulin-lead')).toContainText('covers 45 g that were not eaten');
+    await app.field('Carbohydrate').fill('60');
+    await app.tap('Add');
+    await app.onDiary();
+    await expectDose(app.part('insulin-lead'), 15, 1);
+  });
+
+  test('B2: a record ten times the suggestion is questioned', async ({ app }) => {
+    await app.setUp();
+    await app.addFood('25');
+    await app.tap('Record dose taken');
+    await app.field('Units taken').fill('15');
+    await app.tap('Record');
+    await app.tap('Yes, record 15 units');
+    await expectDose(app.doses('Breakfast'), 15, 15);
+  });
+
   test('B3: a low takes two taps, remembers its amount and never has units', async ({
     app,
     page,
@@ -153,9 +179,12 @@ test.describe('dose safety', { tag: '@safety' }, () => {
     await page.reload();
     await expect(app.text('1.5 U → 3 U')).toBeVisible();
     await expect(app.card('Dinner')).toBeHidden();
+    await app.tap('Treat a low');
+    await app.tap('Log 15 g');
     await app.field('1 unit covers').fill('22');
     await app.tap('Use these ratios');
     await expectDose(app.doses('Dinner'), 45, 2);
+    await expect(app.entries('Lows treated')).toHaveCount(1);
 
     await setPremium(page, true);
     await expect(app.part('change-dinner')).toContainText('22 g/U → 30 g/U');

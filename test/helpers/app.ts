@@ -1,7 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-/** 60 g of carbohydrate per 100 g. */
-export const FOOD_F = 'ciqual:30991';
+/** ciqual:30991, with 60 g of carbohydrate per 100 g. */
 export const FOOD_F_NAME = 'Jelly, blackberry';
 export const TODAY = '2027-03-10';
 export const YESTERDAY = '2027-03-09';

@@ -51,7 +51,7 @@ export const common = {
     units_one: '{{value}} unit',
     units_other: '{{value}} units',
   },
-  units: { cm: 'cm', g: 'g', kcal: 'kcal', kg: 'kg', mg: 'mg', u: 'U' },
+  units: { carbs: 'carbs', cm: 'cm', g: 'g', kcal: 'kcal', kg: 'kg', mg: 'mg', u: 'U' },
   days: {
     today: 'Today, {{date}}',
     tomorrow: 'Tomorrow, {{date}}',

@@ -4,6 +4,7 @@ export const diary = {
     addTo: 'Add to {{slot}}',
     calendar: 'Calendar',
     empty: 'Nothing logged yet. Tap + to add a meal.',
+    lateMeal: 'A meal was logged at {{time}}, just before midnight.',
     next: 'Next day',
     notToday: 'Not today',
     offline: {
@@ -16,6 +17,7 @@ export const diary = {
     },
     previous: 'Previous day',
     repeat: 'Repeat',
+    showLateMeal: 'Show that meal',
     slotMenu: 'More for {{slot}}',
     toToday: 'Go to today',
     unreadable_one:

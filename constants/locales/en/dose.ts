@@ -1,7 +1,7 @@
 export const dose = {
   dose: {
     addedSince: 'Added since',
-    adds: 'With the foods already logged. This adds {{units}}.',
+    adds: 'With the meal’s other foods. This adds {{units}}.',
     alcohol: 'Food alone',
     alcoholNote:
       'Alcohol can lower glucose for many hours. Follow your care team’s plan for drinks.',
@@ -17,6 +17,7 @@ export const dose = {
     recorded: 'Recorded by you',
     reminder: 'Suggestion only',
     sitting: 'Meal at {{time}}',
+    spare: 'The dose already taken covers {{grams}} that were not eaten.',
     spoken: '{{label}}: {{units}}. {{reminder}}.',
     spokenChange: 'from {{before}} to {{after}}',
     spokenFor: '{{units}} for {{grams}} grams of carbohydrate',
@@ -24,6 +25,7 @@ export const dose = {
     taken: 'Taken for {{time}}',
     thisAmount_one: 'This amount',
     thisAmount_other: '{{count}} foods',
+    uncovered: 'Not yet covered',
   },
   working: {
     title: 'How this is worked out',
@@ -36,10 +38,14 @@ export const dose = {
   record: {
     open: 'Record dose taken',
     field: 'Units taken',
+    totalField: 'Total units for the whole meal, including any taken earlier',
     hint: 'All that you took for these {{grams}} of carbohydrate. Food added afterwards gets a dose of its own.',
     remove: 'Remove record',
     save: 'Record',
     correct: 'Save correction',
+    confirm: 'Yes, record {{units}}',
+    doubt: 'That is far more than was suggested for this meal. Check the number.',
+    toppedUp: 'This now covers all {{grams}}',
   },
   outsize: {
     title: 'Is this amount right?',

@@ -40,6 +40,7 @@ export const foods = {
     usLabel: 'A US label would show {{grams}} per 100 g, because it counts the fibre too.',
   },
   amount: {
+    ask: 'Enter the weight in grams.',
     count: 'Number of portions',
     grams: 'Quantity',
     mode: 'Measure by',
