@@ -1,6 +1,7 @@
+import { sampleBackup } from '@/scripts/bench/screens/sample-backup';
 import { expect, test } from '@/test/e2e/fixtures';
-import { App, expectDose } from '@/test/helpers/app';
-import { downloadBackup, openBackup } from '@/test/helpers/backup';
+import { App, expectDose, TODAY } from '@/test/helpers/app';
+import { chooseBackup, downloadBackup, openBackup } from '@/test/helpers/backup';
 
 async function expectBreakfast(app) {
   await expect(app.entries('Breakfast')).toHaveCount(1);
@@ -41,6 +42,29 @@ test.describe('faults', { tag: '@data' }, () => {
       await app.tap('Retry');
       await expectBreakfast(app);
     }
+  });
+
+  test('a restore that is killed part of the way leaves the diary as it was', async ({
+    app,
+    page,
+  }) => {
+    await openBackup(app);
+    const before = await downloadBackup(app);
+    // Long enough to overflow SQLite's cache, so that the file itself is half written.
+    await chooseBackup(app, await sampleBackup(TODAY, 1000));
+    await app.storageFault('slow');
+    await app.tap('Restore');
+    const killed = page.waitForEvent('load');
+    await page.getByRole('progressbar').evaluate((bar) => {
+      const watch = new MutationObserver(() => {
+        if (Number(bar.ariaValueNow) < 80) return;
+        watch.disconnect();
+        location.reload();
+      });
+      watch.observe(bar, { attributes: true });
+    });
+    await killed;
+    expect(await downloadBackup(app)).toBe(before);
   });
 
   test('a second tab waits for the first to close', async ({ context, page }) => {

@@ -5,18 +5,9 @@ import { TABLE_NAMES } from '@/services/backup/format';
 import { openStores, type Stores } from '@/services/stores';
 import { applyRatios } from '@/services/stores/ratios';
 import { memoryKeyValue, memorySql } from '@/test/helpers/memory-storage';
+import { ADULT } from '@/test/helpers/report';
 
-export const PROFILE = {
-  name: 'Zoë',
-  sex: 'female',
-  birthDate: '1991-06-15',
-  heightCm: 165,
-  weightKg: 60,
-  activity: 'moderate',
-  diabetesType: 'type1',
-  kcalTarget: null,
-  carbsTarget: null,
-};
+export const PROFILE = { ...ADULT, name: 'Zoë' };
 
 export const ignore = () => undefined;
 export const single = (ratioSingle) => ({ ratioMode: 'single', ratioSingle, slotRatios: null });
