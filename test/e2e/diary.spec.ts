@@ -26,7 +26,7 @@ test('an invalid amount says why, previews a dash and cannot be saved', async ({
   await app.setUp();
   await app.openFood('50');
   for (const [text, reason] of [
-    ['', 'Enter a number.'],
+    ['', 'Enter the weight'],
     ['1,000', 'thousands or decimals'],
     ['12abc', 'only digits'],
     ['5001', 'at most 5000'],
