@@ -27,10 +27,11 @@ const readNothing: typeof readSearch = async () => () => [];
 /** The archive and the person's own foods, best match first. Nothing is read until `isWanted`. */
 export function useFoodSearch(query: string, isWanted = true): Loading<UsualFood[]> {
   const search = useStored(isWanted ? readSearch : readNothing);
-  useEffect(() => {
-    if (isWanted) void warmArchive();
-  }, [isWanted]);
   const find = search.value;
+  useEffect(() => {
+    // The first search indexes the person's own foods, so one is run while the keyboard opens.
+    if (isWanted) void warmArchive().then(() => find?.('a'));
+  }, [find, isWanted]);
   const value = useMemo(() => find?.(query) ?? [], [find, query]);
   return search.status === 'ready' ? { status: 'ready', value } : search;
 }

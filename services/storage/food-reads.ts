@@ -12,6 +12,10 @@ export type UsualFood = { food: Food; amount: Amount };
 type Familiar = Amount & { foodId: string; uses: number };
 
 const RECENT_COUNT = 20;
+const FAMILIAR_COUNT = 200;
+
+const topBy = (column: string): string =>
+  `SELECT * FROM (SELECT foodId FROM foodUse ORDER BY ${column} DESC LIMIT ${FAMILIAR_COUNT})`;
 
 const latestRow = (isLow: number): string =>
   `(SELECT rowid FROM entries WHERE foodId = foodUse.foodId AND isLow = ${isLow}
@@ -19,13 +23,14 @@ const latestRow = (isLow: number): string =>
 
 /**
  * How often each food was logged, and its last amount. The amount that treated a low is offered
- * only for a food that was never part of a meal.
+ * only for a food that was never part of a meal. Without `ids`, it reads the foods eaten most and
+ * latest, so that the cost does not grow with the diary.
  */
 export async function readFamiliar(sql: Sql, ids?: string[]): Promise<Map<string, Familiar>> {
   const rows = await sql.getAllAsync<Familiar>(
     `SELECT foodUse.foodId, uses, grams, portionId, portionLabel, portionCount
      FROM foodUse CROSS JOIN entries ON entries.rowid = coalesce(${latestRow(0)}, ${latestRow(1)})
-     ${ids ? `WHERE foodUse.foodId IN ${placeholders(ids)}` : ''}`,
+     WHERE foodUse.foodId IN ${ids ? placeholders(ids) : `(${topBy('uses')} UNION ${topBy('lastAt')})`}`,
     ids ?? [],
   );
   return new Map(
