@@ -1,17 +1,9 @@
 import { energyRequirement, isAdultEstimate, targetsOf } from '@/domain/energy';
 import { profileForm } from '@/domain/profile';
+import { ADULT } from '@/test/helpers/report';
 
 const TODAY = '2027-03-10';
-const woman = {
-  sex: 'female',
-  birthDate: '1991-03-11',
-  heightCm: 165,
-  weightKg: 60,
-  activity: 'moderate',
-  diabetesType: 'type1',
-  kcalTarget: null,
-  carbsTarget: null,
-};
+const woman = { ...ADULT, birthDate: '1991-03-11' };
 
 test('the requirement uses completed years and rounds to 10 kcal', () => {
   expect(energyRequirement(woman, TODAY)).toBe(2010);

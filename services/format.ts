@@ -5,6 +5,8 @@ import { type Day, shiftDay, type Time } from '@/domain/dates';
 import { isBareCarbs, type Serving } from '@/domain/entry';
 import { exact } from '@/domain/exact';
 import { type NutrientKey, REFERENCE_INTAKES } from '@/domain/nutrients';
+import type { SlotRatios } from '@/domain/ratios';
+import { SLOTS } from '@/domain/slots';
 import { asTyped } from '@/domain/typed-number';
 import { region } from '@/services/region';
 
@@ -49,6 +51,12 @@ export function formatGrams(value: number, decimals = 1): string {
 
 export function formatRatio(ratio: number): string {
   return t('amounts.ratio', { value: formatNumber(ratio, 6) });
+}
+
+export function slotRatioLines(ratios: SlotRatios): string[] {
+  return SLOTS.map((slot) =>
+    t('ratio.slotSummary', { slot: t(`slots.${slot}`), ratio: formatRatio(ratios[slot]) }),
+  );
 }
 
 export function formatNutrient(key: NutrientKey, value: number | null): string {

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { LinkRow } from '@/components/ui/link-row';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
-import { ConfirmSheet, Sheet } from '@/components/ui/sheet';
+import { Confirmation, Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { usePorts } from '@/hooks/use-ports';
 import { useStored } from '@/hooks/use-stored';
@@ -51,22 +51,24 @@ function Erase(): ReactNode {
         onPress={() => setStep('first')}
         tone="danger"
       />
-      {step === 'first' ? (
-        <Sheet onClose={close} title={t('erase.title')}>
-          <Text>{t('erase.text')}</Text>
-          <Button kind="tinted" label={t('erase.keep')} onPress={close} />
-          {/* This lies where the next sheet has Cancel, so a double tap cannot erase. */}
-          <Button kind="danger" label={t('erase.proceed')} onPress={() => setStep('last')} />
+      {step ? (
+        <Sheet onClose={close} title={t(step === 'first' ? 'erase.title' : 'erase.lastTitle')}>
+          {step === 'first' ? (
+            <>
+              <Text>{t('erase.text')}</Text>
+              <Button kind="tinted" label={t('erase.keep')} onPress={close} />
+              {/* This lies where the next step has Cancel, so a double tap cannot erase. */}
+              <Button kind="danger" label={t('erase.proceed')} onPress={() => setStep('last')} />
+            </>
+          ) : (
+            <Confirmation
+              confirmLabel={t('erase.confirm')}
+              onClose={close}
+              onConfirm={erase}
+              text={t('erase.lastText')}
+            />
+          )}
         </Sheet>
-      ) : null}
-      {step === 'last' ? (
-        <ConfirmSheet
-          confirmLabel={t('erase.confirm')}
-          onClose={close}
-          onConfirm={erase}
-          text={t('erase.lastText')}
-          title={t('erase.lastTitle')}
-        />
       ) : null}
     </>
   );

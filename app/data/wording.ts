@@ -1,10 +1,9 @@
 import { t } from 'i18next';
 
 import { dayOf, timeOf } from '@/domain/dates';
-import type { SlotRatios } from '@/domain/ratios';
-import { SLOTS } from '@/domain/slots';
+import { isOneRatio, type SlotRatios } from '@/domain/ratios';
 import type { Tally } from '@/services/backup/restore-plan';
-import { formatDate, formatRatio, formatTime } from '@/services/format';
+import { formatDate, formatRatio, formatTime, slotRatioLines } from '@/services/format';
 
 export function momentText(at: string | number): string {
   const instant = new Date(at);
@@ -21,11 +20,7 @@ export function tallyText(tally: Tally): string {
 }
 
 export function ratiosText(ratios: SlotRatios): string {
-  const perSlot = SLOTS.map((slot) =>
-    t('ratio.slotSummary', { slot: t(`slots.${slot}`), ratio: formatRatio(ratios[slot]) }),
-  );
-  const isSingle = SLOTS.every((slot) => ratios[slot] === ratios.breakfast);
   return t('restore.ratios', {
-    ratios: isSingle ? formatRatio(ratios.breakfast) : perSlot.join(', '),
+    ratios: isOneRatio(ratios) ? formatRatio(ratios.breakfast) : slotRatioLines(ratios).join(', '),
   });
 }

@@ -9,15 +9,14 @@ import { Page } from '@/components/ui/page';
 import { Heading } from '@/components/ui/text';
 import { ageOn, dayOf } from '@/domain/dates';
 import { energyRequirement, isAdultEstimate } from '@/domain/energy';
-import { ratiosWanted } from '@/domain/ratios';
-import { SLOTS } from '@/domain/slots';
+import { isOneRatio, ratiosWanted } from '@/domain/ratios';
 import { useIsPremium, useSetting, useSetUp, useToday } from '@/hooks/use-stores';
 import {
   formatDate,
   formatGrams,
   formatNumber,
   formatNutrient,
-  formatRatio,
+  slotRatioLines,
 } from '@/services/format';
 
 const PREMIUM_LINKS = [
@@ -121,14 +120,9 @@ function Summary(): ReactNode {
       ) : null}
       <LinkRow
         detail={
-          new Set(Object.values(ratios)).size === 1
+          isOneRatio(ratios)
             ? t('ratio.summary', { grams: formatGrams(ratios.breakfast, 6) })
-            : SLOTS.map((slot) =>
-                t('ratio.slotSummary', {
-                  slot: t(`slots.${slot}`),
-                  ratio: formatRatio(ratios[slot]),
-                }),
-              ).join('\n')
+            : slotRatioLines(ratios).join('\n')
         }
         icon="tune"
         label={t('ratio.title')}

@@ -15,7 +15,7 @@ import { useTheme } from '@/hooks/use-theme';
 /** True while something must be read before any screen: open sheets then step aside too. */
 export const CoveredContext = createContext(false);
 
-/** Open for as long as it is rendered. */
+/** Open while it is rendered. iOS cannot open one as another closes, so steps share one sheet. */
 export function Sheet({
   children,
   onClose,
@@ -62,25 +62,25 @@ export function Sheet({
   );
 }
 
-export function ConfirmSheet({
-  cancelLabel,
-  confirmLabel,
-  onClose,
-  onConfirm,
-  text,
-  title,
-}: {
+type ConfirmationProps = {
   cancelLabel?: string;
   confirmLabel: string;
   onClose: () => void;
   onConfirm: () => Promise<unknown>;
   text: string;
-  title: string;
-}): ReactNode {
+};
+
+export function Confirmation({
+  cancelLabel,
+  confirmLabel,
+  onClose,
+  onConfirm,
+  text,
+}: ConfirmationProps): ReactNode {
   const { t } = useTranslation();
   const action = useAction();
   return (
-    <Sheet onClose={onClose} title={title}>
+    <>
       <Text>{text}</Text>
       <SaveFailure hasFailed={action.hasFailed} />
       <Button
@@ -90,6 +90,17 @@ export function ConfirmSheet({
         onPress={() => action.run(onConfirm)}
       />
       <Button kind="quiet" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+    </>
+  );
+}
+
+export function ConfirmSheet({
+  title,
+  ...confirmation
+}: ConfirmationProps & { title: string }): ReactNode {
+  return (
+    <Sheet onClose={confirmation.onClose} title={title}>
+      <Confirmation {...confirmation} />
     </Sheet>
   );
 }

@@ -12,26 +12,17 @@ import { applyRatios } from '@/services/stores/ratios';
 import { createView } from '@/services/stores/view';
 import { at, DAY, draftOf } from '@/test/helpers/entries';
 import { memoryKeyValue, memorySql } from '@/test/helpers/memory-storage';
+import { ADULT } from '@/test/helpers/report';
 
 const YESTERDAY = '2027-03-09';
 const TOMORROW = '2027-03-11';
-const PERSON = {
-  name: '',
-  sex: 'female',
-  heightCm: 165,
-  weightKg: 60,
-  activity: 'light',
-  diabetesType: 'type1',
-  kcalTarget: null,
-  carbsTarget: null,
-};
 
 let data;
 let diary;
 
 const setRatio = (ratioSingle) =>
   applyRatios(data, { ratioMode: 'single', ratioSingle, slotRatios: null });
-const bornOn = (birthDate) => data.saveSettings({ profile: { ...PERSON, birthDate } });
+const bornOn = (birthDate) => data.saveSettings({ profile: { ...ADULT, birthDate } });
 const day = (date = DAY) => data.read((sql) => readDay(sql, date));
 const units = async (date) => sittingsOfDay(await day(date)).map(({ dose }) => dose.units);
 const asks = async (...drafts) => (await diary.save(drafts)).length > 0;
