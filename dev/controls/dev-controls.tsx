@@ -1,4 +1,7 @@
 
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { SaveFailure } from '@/components/ui/notice';
@@ -8,12 +11,6 @@ import { Switch } from '@/components/ui/switch';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { RADIUS, TOUCH } from '@/constants/layout';
-import { useAction } from '@/hooks/use-action';
-import { useIsSetUp, useStores } from '@/hooks/use-stores';
-import { useTheme } from '@/hooks/use-theme';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { addSampleFortnight } from '@/dev/controls/sample-fortnight';
 import {
   openPanel,
@@ -24,6 +21,9 @@ import {
 } from '@/dev/controls/state';
 import { announcePlan } from '@/dev/stand-ins/local-billing';
 import { tapReminder } from '@/dev/stand-ins/local-notifier';
+import { useAction } from '@/hooks/use-action';
+import { useIsSetUp, useStores } from '@/hooks/use-stores';
+import { useTheme } from '@/hooks/use-theme';
 
 const HANDLE_WIDTH = 14;
 

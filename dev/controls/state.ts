@@ -1,8 +1,9 @@
-import type { Plan } from '@/domain/entitlement';
-import type { DailyNotice } from '@/services/ports/reminders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Plan } from '@/domain/entitlement';
+import type { DailyNotice } from '@/services/ports/reminders';
 
 
 export const STORE_MODES = ['Working', 'Slow', 'Offline', 'Cancelling', 'Pending'] as const;

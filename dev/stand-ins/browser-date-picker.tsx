@@ -1,10 +1,11 @@
+import { type CSSProperties, type ReactNode, useState } from 'react';
+import { useColorScheme, View } from 'react-native';
+
 import { RADIUS } from '@/constants/layout';
 import { TYPE_SCALE } from '@/constants/type-scale';
 import { FIRST_DAY, LAST_DAY } from '@/domain/dates';
 import { useTheme } from '@/hooks/use-theme';
 import type { DatePickerProps } from '@/services/ports/date-picker';
-import { type CSSProperties, type ReactNode, useState } from 'react';
-import { useColorScheme, View } from 'react-native';
 
 /** The browser's own input, laid over the control's face and shown while it has the focus. */
 export function BrowserDatePicker({

@@ -1,6 +1,7 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
 import type { Sql } from '@/services/ports/storage';
 import { StorageError } from '@/services/storage/storage-error';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 /** Set this localStorage key to `slow`, `failWrites` or `failReads` to rehearse that fault. */
 const FAULT_KEY = 'dev.storageFault';

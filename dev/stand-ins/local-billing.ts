@@ -1,7 +1,7 @@
+import { openPanel, useOutside } from '@/dev/controls/state';
 import type { Plan } from '@/domain/entitlement';
 import type { Billing, Offer } from '@/services/ports/billing';
 
-import { openPanel, useOutside } from '@/dev/controls/state';
 
 const SLOW_MS = 60_000;
 const OFFERS: Offer[] = [

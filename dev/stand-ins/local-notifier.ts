@@ -1,7 +1,7 @@
+import { openPanel, useOutside } from '@/dev/controls/state';
 import type { Slot } from '@/domain/slots';
 import type { Notifier, NotifierAccess } from '@/services/ports/reminders';
 
-import { openPanel, useOutside } from '@/dev/controls/state';
 
 // As on Android, "not asked" and "refused at the prompt" look alike.
 const PERMISSIONS = {

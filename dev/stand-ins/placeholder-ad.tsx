@@ -1,12 +1,13 @@
 
-import { Tap } from '@/components/ui/tap';
-import { Text } from '@/components/ui/text';
-import { useTheme } from '@/hooks/use-theme';
-import type { AdSlotProps } from '@/services/ports/ad-slot';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
 import { useOutside } from '@/dev/controls/state';
+import { useTheme } from '@/hooks/use-theme';
+import type { AdSlotProps } from '@/services/ports/ad-slot';
+
 
 export function PlaceholderAd({ onOpenPremium }: AdSlotProps): ReactNode {
   const theme = useTheme();
