@@ -16,7 +16,6 @@ import { DatePicker } from '@/services/platform/date-picker';
 import { documents } from '@/services/platform/documents';
 import type { Ports } from '@/services/ports';
 
-
 const ports: Ports = {
   AdSlot: PlaceholderAd,
   billing: localBilling,

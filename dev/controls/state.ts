@@ -5,7 +5,6 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Plan } from '@/domain/entitlement';
 import type { DailyNotice } from '@/services/ports/reminders';
 
-
 export const STORE_MODES = ['Working', 'Slow', 'Offline', 'Cancelling', 'Pending'] as const;
 export const PERMISSION_MODES = ['Will allow', 'Will refuse', 'Allowed', 'Denied'] as const;
 

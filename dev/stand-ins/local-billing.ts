@@ -2,7 +2,6 @@ import { openPanel, useOutside } from '@/dev/controls/state';
 import type { Plan } from '@/domain/entitlement';
 import type { Billing, Offer } from '@/services/ports/billing';
 
-
 const SLOW_MS = 60_000;
 const OFFERS: Offer[] = [
   { plan: 'weekly', price: '£0.99' },

@@ -2,7 +2,6 @@ import { openPanel, useOutside } from '@/dev/controls/state';
 import type { Slot } from '@/domain/slots';
 import type { Notifier, NotifierAccess } from '@/services/ports/reminders';
 
-
 // As on Android, "not asked" and "refused at the prompt" look alike.
 const PERMISSIONS = {
   'Will allow': 'unclear',

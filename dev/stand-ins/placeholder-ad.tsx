@@ -1,4 +1,3 @@
-
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +6,6 @@ import { Text } from '@/components/ui/text';
 import { useOutside } from '@/dev/controls/state';
 import { useTheme } from '@/hooks/use-theme';
 import type { AdSlotProps } from '@/services/ports/ad-slot';
-
 
 export function PlaceholderAd({ onOpenPremium }: AdSlotProps): ReactNode {
   const theme = useTheme();

@@ -17,8 +17,6 @@ test.describe('accessibility', { tag: '@a11y' }, () => {
         for (const colorScheme of ['dark', 'light']) {
           await page.emulateMedia({ colorScheme });
           expect.soft(await axeViolations(page), `${name}, ${colorScheme}`).toEqual([]);
-          if (process.env.SHOT && colorScheme === 'dark')
-            await page.screenshot({ path: `/tmp/s/dark-${area}-${Date.now()}.png` });
         }
         expect.soft(await layoutFaults(page), name).toEqual([]);
       });
@@ -32,8 +30,6 @@ test.describe('accessibility', { tag: '@a11y' }, () => {
       await doubleText(page);
       await tour(app, async (name) => {
         await settled(page);
-        if (process.env.SHOT)
-          await page.screenshot({ path: `/tmp/s/big-${area}-${Date.now()}.png` });
         expect.soft(await layoutFaults(page), name).toEqual([]);
       });
     });
