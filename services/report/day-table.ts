@@ -38,7 +38,7 @@ function foodRow(entry: Entry): Content {
 }
 
 function sittingRows(sitting: Sitting): Content {
-  const { dose, entries, isAfterRecord, record, time } = sitting;
+  const { dose, entries, isAfterRecord, record, spareCarbs, time } = sitting;
   const slot = t(`slots.${sitting.slot}`);
   const ratios = dose.terms.map(({ ratio }) =>
     t('report.ratioValue', { grams: formatGrams(ratio, 6) }),
@@ -55,6 +55,7 @@ function sittingRows(sitting: Sitting): Content {
     record && carbsSinceRecord(sitting) !== 0
       ? remarkRow(t('report.takenFor', { grams: formatGrams(record.carbs) }))
       : '',
+    spareCarbs > 0 ? remarkRow(t('report.replaces', { grams: formatGrams(spareCarbs) })) : '',
     alone
       ? remarkRow(
           t('report.alcohol', { grams: formatGrams(alone.carbs), units: spellUnits(alone.units) }),

@@ -97,3 +97,19 @@ test('366 full days print on Letter, and the summary still fits one page', async
     25,
   ]);
 });
+
+test('a day explains replaced food, a repeated treatment and a ratio change', async ({
+  context,
+}) => {
+  const { pages } = await printReport(context, {
+    entries: [entryOf(40, { time: '08:05' }), low(15, '02:40'), low(10, '02:58')],
+    doses: [taken(3, 30)],
+    history: ratioHistory(['2027-01-01', 12], [DAY, 10]),
+  });
+  for (const text of [
+    'covered 30 g that were not eaten',
+    'Treated again at 02:58',
+    'The ratio changed on this day',
+  ])
+    expect(pages[1]).toContain(text);
+});

@@ -4,7 +4,7 @@ export const diary = {
     addTo: 'Add to {{slot}}',
     calendar: 'Calendar',
     empty: 'Nothing logged yet. Tap + to add a meal.',
-    lateMeal: 'A meal was logged at {{time}}, just before midnight.',
+    lateMeal: 'A meal was logged at {{time}}, before midnight.',
     next: 'Next day',
     notToday: 'Not today',
     offline: {

@@ -11,7 +11,7 @@ export const dose = {
     meal: 'Whole meal',
     moreThanDosed: '{{grams}} more than this dose was taken for.',
     notOneDose: 'Slot total, not one dose',
-    onlyIfNoneTaken: 'Whole meal, only if nothing was taken yet',
+    onlyIfNoneTaken: 'In all, only if nothing was taken yet',
     planned: 'Planned for {{time}}',
     recordName: 'dose taken',
     recorded: 'Recorded by you',

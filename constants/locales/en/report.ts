@@ -105,6 +105,8 @@ export const report = {
     newRatios:
       'The ratio changed on this day. Meals before the change were recalculated, so they may have been suggested other units at the time.',
     treatedAgain: 'Treated again at {{times}}.',
+    replaces:
+      'The dose before covered {{grams}} that were not eaten. On the day, that was taken off this suggestion.',
     takenFor: 'The recorded dose was taken for {{grams}}. The foods were changed afterwards.',
     targetLine: 'Dashed: {{target}}.',
     types: {
