@@ -2,11 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionProgress, useLongAction } from '@/app/data/long-action';
-import { TopicCard } from '@/app/data/topic-card';
 import { momentText } from '@/app/data/wording';
 import { Button, type ButtonKind } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
+import { TopicCard } from '@/components/ui/topic-card';
 import { usePorts } from '@/hooks/use-ports';
 import { useSetting, useStores } from '@/hooks/use-stores';
 import { shareBackup } from '@/services/backup';
@@ -33,8 +32,8 @@ export function BackupCard({ buttonKind }: { buttonKind?: ButtonKind }): ReactNo
           : t('profile.noBackup')
       }
       icon="save-alt"
-      title={t('backup.title')}>
-      <Text>{t('backup.text')}</Text>
+      title={t('backup.title')}
+      text={t('backup.text')}>
       <Button
         isBusy={action.isBusy}
         kind={buttonKind}

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionProgress, useLongAction } from '@/app/data/long-action';
 import { RestoreSheet } from '@/app/data/restore-sheet';
-import { TopicCard } from '@/app/data/topic-card';
 import { momentText } from '@/app/data/wording';
 import { Button, type ButtonKind } from '@/components/ui/button';
 import { LinkRow } from '@/components/ui/link-row';
 import { NotReady } from '@/components/ui/not-ready';
 import { Notice } from '@/components/ui/notice';
 import { Reveal } from '@/components/ui/page-scroll';
-import { Text } from '@/components/ui/text';
+import { TopicCard } from '@/components/ui/topic-card';
 import { usePorts } from '@/hooks/use-ports';
 import { useStored } from '@/hooks/use-stored';
 import { useStores } from '@/hooks/use-stores';
@@ -51,8 +50,7 @@ export function RestoreSection({ buttonKind }: { buttonKind?: ButtonKind }): Rea
 
   return (
     <>
-      <TopicCard icon="settings-backup-restore" title={t('restore.title')}>
-        <Text>{t('restore.text')}</Text>
+      <TopicCard icon="settings-backup-restore" title={t('restore.title')} text={t('restore.text')}>
         <Button
           isBusy={action.isBusy}
           kind={buttonKind}

@@ -5,8 +5,8 @@ import { AppVersion } from '@/components/app-version';
 import { Button } from '@/components/ui/button';
 import { Notice, SaveFailure } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
-import { Point } from '@/components/ui/point';
 import { Text } from '@/components/ui/text';
+import { TopicCard } from '@/components/ui/topic-card';
 import { useAction } from '@/hooks/use-action';
 import { useStores } from '@/hooks/use-stores';
 
@@ -27,7 +27,7 @@ export default function DisclaimerScreen({ route }: { route: { name: string } })
   const content = (
     <>
       {POINTS.map(({ icon, name }) => (
-        <Point
+        <TopicCard
           icon={icon}
           key={name}
           text={t(`disclaimer.${name}.text`)}

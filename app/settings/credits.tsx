@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/ui/page';
-import { Point } from '@/components/ui/point';
+import { TopicCard } from '@/components/ui/topic-card';
 
 const TABLES = ['fndds', 'sr', 'cofid', 'ciqual'] as const;
 
@@ -11,14 +11,14 @@ export default function CreditsScreen(): ReactNode {
   return (
     <Page subtitle={t('credits.subtitle')} title={t('credits.title')}>
       {TABLES.map((table) => (
-        <Point
+        <TopicCard
           icon="table-chart"
           key={table}
           text={t(`origins.${table}.credit`)}
           title={t(`origins.${table}.name`)}
         />
       ))}
-      <Point icon="text-fields" text={t('credits.type.text')} title={t('credits.type.title')} />
+      <TopicCard icon="text-fields" text={t('credits.type.text')} title={t('credits.type.title')} />
     </Page>
   );
 }

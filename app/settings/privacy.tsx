@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/ui/page';
-import { Point } from '@/components/ui/point';
+import { TopicCard } from '@/components/ui/topic-card';
 
 const POINTS = [
   { icon: 'phonelink-lock', name: 'device' },
@@ -17,7 +17,7 @@ export default function PrivacyScreen(): ReactNode {
   return (
     <Page subtitle={t('privacy.subtitle')} title={t('privacy.title')}>
       {POINTS.map(({ icon, name }) => (
-        <Point
+        <TopicCard
           icon={icon}
           key={name}
           text={t(`privacy.${name}.text`)}

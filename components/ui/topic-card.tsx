@@ -9,11 +9,13 @@ export function TopicCard({
   children,
   detail,
   icon,
+  text,
   title,
 }: {
-  children: ReactNode;
+  children?: ReactNode;
   detail?: string;
   icon: IconName;
+  text: string;
   title: string;
 }): ReactNode {
   return (
@@ -25,6 +27,7 @@ export function TopicCard({
           {detail ? <Text colour="label">{detail}</Text> : null}
         </Stack>
       </Row>
+      <Text>{text}</Text>
       {children}
     </Card>
   );
