@@ -128,12 +128,14 @@ export function dayAfter(day: Log, source: Log, saved: readonly Entry[]): Log {
 }
 
 export function forecastOf(after: Log, saved: readonly Entry[], now: Date): Forecast[] {
+  if (saved.length === 0) return [];
+  const latest = latestKey(after, saved[0].date, now);
   return sittingsOfDay(after).flatMap((sitting) => {
     const own = sitting.entries.filter((entry) => saved.includes(entry));
     if (own.length === 0) return [];
     const lead = leadOf(sitting, now);
     const isAlone = lead.kind === 'uncovered' || lead.entries.every((entry) => own.includes(entry));
-    const isLatest = sitting.key === latestKey(after, own[0].date, now);
+    const isLatest = sitting.key === latest;
     return [{ sitting, own: doseOf(own), isAlone, isLatest }];
   });
 }
